@@ -1,0 +1,178 @@
+import { sql } from 'kysely';
+import type { Db, Engine } from '../tables';
+
+// Stored as one tree in key order, a company's days sit side by side on disk.
+const CLUSTERED: Record<Engine, string> = { sqlite: 'without rowid', postgres: '' };
+
+// Authors are plain ids with no foreign key, because what they wrote outlives their account.
+const TABLES = {
+  users: `
+    id text primary key,
+    "authId" text not null,
+    "displayName" text not null,
+    "needsName" integer not null,
+    email text unique,
+    phone text unique,
+    "mutedTypes" text not null,
+    "everJoined" integer not null,
+    "createdAt" bigint not null`,
+  sessions: `
+    "tokenHash" text primary key,
+    "userId" text not null references users on delete cascade,
+    "lastUsedAt" bigint not null`,
+  pushTokens: `
+    token text primary key,
+    platform text not null,
+    "userId" text not null,
+    "sessionHash" text not null unique references sessions on delete cascade,
+    "updatedAt" bigint not null`,
+  codes: `
+    contact text primary key,
+    "codeHash" text not null,
+    "triesLeft" integer not null,
+    "expiresAt" bigint not null`,
+  allowances: `
+    key text primary key,
+    uses text not null,
+    "expiresAt" bigint not null`,
+  companies: `
+    id text primary key,
+    name text not null,
+    "ownerId" text not null references users on delete cascade,
+    "fyStartMonth" integer not null,
+    currency text not null,
+    "timeZone" text not null,
+    categories text not null,
+    "dataVersion" bigint not null,
+    "connectorSecretHash" text,
+    "lastSyncAt" bigint,
+    "syncDueAt" bigint,
+    "remindedOn" text not null,
+    "createdAt" bigint not null`,
+  memberships: `
+    "companyId" text not null references companies on delete cascade,
+    "userId" text not null references users on delete cascade,
+    role text not null,
+    "addedAt" bigint not null,
+    primary key ("companyId", "userId")`,
+  records: `
+    "companyId" text not null references companies on delete cascade,
+    date text not null,
+    status text not null,
+    "grossSales" bigint not null,
+    returns bigint not null,
+    "directCost" bigint not null,
+    "operatingExpense" bigint not null,
+    consumption bigint not null,
+    interest bigint not null,
+    depreciation bigint not null,
+    tax bigint not null,
+    sales text not null,
+    note text not null,
+    version integer not null,
+    "figuresVersion" integer not null,
+    "everClosed" integer not null,
+    "createdBy" text not null,
+    "updatedAt" bigint not null,
+    "updatedBy" text not null,
+    "submittedAt" bigint,
+    "submittedBy" text,
+    "sentBackNote" text,
+    "closedAt" bigint,
+    "closedBy" text,
+    "reopenReason" text,
+    primary key ("companyId", date)`,
+  recordHistory: `
+    "companyId" text not null references companies on delete cascade,
+    date text not null,
+    version integer not null,
+    "saveId" text,
+    action text not null,
+    at bigint not null,
+    "actorId" text not null,
+    reason text,
+    figures text,
+    primary key ("companyId", date, version)`,
+  invites: `
+    id text primary key,
+    contact text not null,
+    role text not null,
+    status text not null,
+    "createdBy" text not null references users on delete cascade,
+    "expiresAt" bigint not null`,
+  inviteCompanies: `
+    "inviteId" text not null references invites on delete cascade,
+    "companyId" text not null references companies on delete cascade,
+    primary key ("inviteId", "companyId")`,
+  accessLog: `
+    id text primary key,
+    "ownerId" text not null,
+    "companyId" text not null references companies on delete cascade,
+    action text not null,
+    at bigint not null,
+    "actorId" text not null,
+    "subjectId" text,
+    "subjectContact" text,
+    role text`,
+  notifications: `
+    id text primary key,
+    "userId" text not null,
+    "companyId" text not null,
+    type text not null,
+    title text not null,
+    body text not null,
+    date text,
+    read integer not null,
+    "createdAt" bigint not null,
+    foreign key ("companyId", "userId") references memberships on delete cascade`,
+  snapshots: `
+    "companyId" text not null references companies on delete cascade,
+    "asOf" text not null,
+    id text not null,
+    "currentAssets" bigint not null,
+    "fixedAssets" bigint not null,
+    "currentLiabilities" bigint not null,
+    loans bigint not null,
+    "otherLiabilities" bigint not null,
+    "receivedAt" bigint not null,
+    primary key ("companyId", "asOf", id)`,
+  outbox: `
+    id text primary key,
+    channel text not null,
+    message text not null,
+    "inviteId" text references invites on delete cascade,
+    "notificationId" text references notifications on delete cascade,
+    attempts integer not null,
+    "dueAt" bigint not null,
+    "expiresAt" bigint not null`,
+};
+
+const INDEXES = {
+  sessionsByUser: 'sessions ("userId")',
+  sessionsByLastUse: 'sessions ("lastUsedAt")',
+  pushTokensByUser: '"pushTokens" ("userId")',
+  allowancesByExpiry: 'allowances ("expiresAt")',
+  companiesByOwner: 'companies ("ownerId")',
+  companiesToRemind: 'companies ("timeZone", "remindedOn")',
+  companiesBySyncDue: 'companies ("syncDueAt") where "syncDueAt" is not null',
+  membershipsByUser: 'memberships ("userId")',
+  recordsToReview: 'records ("companyId", date, "submittedAt") where "submittedAt" is not null',
+  historyBySaveId: '"recordHistory" ("companyId", date, "saveId") where "saveId" is not null',
+  invitesByContact: 'invites (contact)',
+  invitesByOwner: 'invites ("createdBy")',
+  inviteCompaniesByCompany: '"inviteCompanies" ("companyId")',
+  accessLogByOwner: '"accessLog" ("ownerId", id)',
+  accessLogByCompany: '"accessLog" ("companyId")',
+  notificationsByUser: 'notifications ("userId", id)',
+  notificationsByMembership: 'notifications ("companyId", "userId")',
+  outboxByDue: 'outbox (channel, "dueAt")',
+  outboxByInvite: 'outbox ("inviteId")',
+  outboxByNotification: 'outbox ("notificationId")',
+};
+
+export async function createFirstTables(db: Db, engine: Engine): Promise<void> {
+  for (const [name, columns] of Object.entries(TABLES))
+    await sql.raw(`create table "${name}" (${columns}) ${CLUSTERED[engine]}`).execute(db);
+  for (const [name, target] of Object.entries(INDEXES))
+    await sql.raw(`create index "${name}" on ${target}`).execute(db);
+}
