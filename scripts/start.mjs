@@ -1,0 +1,7 @@
+import { buildIfStale } from './lib/freshness.mjs';
+import { installIfNeeded } from './lib/install.mjs';
+import { serve } from './lib/serve.mjs';
+
+await installIfNeeded();
+await buildIfStale();
+await serve(process.argv.slice(2));
