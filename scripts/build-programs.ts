@@ -1,43 +1,4 @@
-import fs from 'node:fs';
-import path from 'node:path';
-import { build, type BuildOptions } from 'esbuild';
-import { DIST_DIR, ROOT } from './lib/commands.mjs';
+import { DIST_DIR } from './lib/commands.mjs';
+import { buildConnector, buildServer } from './lib/programs';
 
-const SERVER_SOURCE = path.join(ROOT, 'apps/server/src');
-
-const SHARED: BuildOptions = {
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  outdir: DIST_DIR,
-  // Names stay, so that a stack trace can be read.
-  minifyWhitespace: true,
-  minifySyntax: true,
-  lineLimit: 200,
-  logLevel: 'warning',
-};
-
-/** A worker thread needs a file of its own: each `NAME.worker.ts` becomes `dist/NAME.worker.js`. */
-function workerEntries(): Record<string, string> {
-  const files = fs.readdirSync(SERVER_SOURCE, { recursive: true, encoding: 'utf8' });
-  const workers = files.filter((file) => file.endsWith('.worker.ts'));
-  return Object.fromEntries(workers.map((file) => [path.basename(file, '.ts'), path.join(SERVER_SOURCE, file)]));
-}
-
-await build({
-  ...SHARED,
-  entryPoints: { insights: path.join(SERVER_SOURCE, 'main.ts'), ...workerEntries() },
-  format: 'esm',
-  external: ['better-sqlite3'],
-  // The CommonJS packages in the bundle require Node's own modules.
-  banner: {
-    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-  },
-});
-
-await build({
-  ...SHARED,
-  entryPoints: { 'insights-tally': path.join(ROOT, 'apps/connector/src/main.ts') },
-  format: 'cjs',
-  outExtension: { '.js': '.cjs' },
-});
+await Promise.all([buildServer(DIST_DIR), buildConnector(DIST_DIR)]);

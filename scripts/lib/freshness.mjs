@@ -4,17 +4,17 @@ import path from 'node:path';
 import { DIST_DIR, npm, ROOT } from './commands.mjs';
 
 const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'android', 'ios', '.expo', 'tsconfig.tsbuildinfo']);
-const SHARED_SOURCES = ['package-lock.json', 'tsconfig.base.json', 'packages'];
+const SHARED_SOURCES = ['package-lock.json', 'tsconfig.base.json', 'packages', 'scripts'];
 
 const BUILDS = [
   {
     script: 'build:programs',
-    sources: [...SHARED_SOURCES, 'apps/server', 'apps/connector', 'scripts/build-programs.ts'],
+    sources: [...SHARED_SOURCES, 'apps/server', 'apps/connector'],
     output: 'insights.js',
   },
   {
     script: 'build:web',
-    sources: [...SHARED_SOURCES, 'apps/mobile', 'scripts/build-web.ts'],
+    sources: [...SHARED_SOURCES, 'apps/mobile'],
     output: 'web/index.html',
   },
 ];
