@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { KeyboardProvider } from '@/components/ui/keyboard';
+import { ThemeProviders } from '@/components/ui/ThemeProviders';
+import { useServerWatch } from '@/hooks/useServerWatch';
+import { useLock } from '@/store/lock';
+import { useSession } from '@/store/session';
+import { NameScreen } from './access/NameScreen';
+import { PinSetupScreen } from './access/PinSetupScreen';
+import { SignInScreen } from './access/SignInScreen';
+import { UserScope } from './UserScope';
+
+function CurrentStep(): ReactNode {
+  const user = useSession((state) => state.session?.user);
+  const hasPin = useLock((state) => state.lock !== null);
+  if (!user) return <SignInScreen />;
+  if (user.needsName) return <NameScreen />;
+  if (!hasPin) return <PinSetupScreen userId={user.id} />;
+  return <UserScope key={user.id} user={user} />;
+}
+
+export default function Main(): ReactNode {
+  useServerWatch();
+  return (
+    <KeyboardProvider>
+      <ThemeProviders>
+        <StatusBar style="auto" />
+        <CurrentStep />
+      </ThemeProviders>
+    </KeyboardProvider>
+  );
+}

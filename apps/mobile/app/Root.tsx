@@ -1,0 +1,37 @@
+import { lazy, startTransition, Suspense, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useAutoLock } from '@/hooks/useAutoLock';
+import { useLock } from '@/store/lock';
+import { useSession } from '@/store/session';
+import { UnlockScreen } from './access/UnlockScreen';
+
+// The only split in the bundle: with a second, what the two share would be loaded before the keypad.
+const Main = lazy(() => import('./Main'));
+
+/** Shows the keypad first, and builds the rest of the app out of sight while the PIN is typed. */
+export function Root(): ReactNode {
+  const signedIn = useSession((state) => state.session !== null);
+  const locked = useLock((state) => state.lock !== null && !state.unlocked) && signedIn;
+  const [mainWanted, setMainWanted] = useState(!locked);
+  useAutoLock();
+
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setMainWanted(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {/* Hidden, not unmounted, so that the lock keeps a half-typed form. */}
+      <View aria-hidden={locked} className={locked ? 'flex-1 opacity-0 web:invisible' : 'flex-1 bg-page opacity-100'}>
+        <Suspense>{mainWanted && <Main />}</Suspense>
+      </View>
+      {locked && (
+        <View style={StyleSheet.absoluteFill}>
+          <UnlockScreen />
+        </View>
+      )}
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DashboardHeader } from '@/components/dashboard/DashboardHeader';
+import { FirstDayCard } from '@/components/dashboard/FirstDayCard';
+import { KpiGrid, KpiGridSkeleton } from '@/components/dashboard/KpiGrid';
+import { OpenDaysNotice } from '@/components/dashboard/OpenDaysNotice';
+import { ReviewNotice } from '@/components/records/ReviewNotice';
+import { UnsentNotice } from '@/components/records/UnsentNotice';
+import { AccessNews } from '@/components/team/AccessNews';
+import { TrendCard } from '@/components/trends/TrendCard';
+import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { useRefreshCompany } from '@/hooks/useCompanies';
+import { useDashboard } from '@/hooks/useDashboard';
+import { useDevice } from '@/store/device';
+
+export function DashboardScreen(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const company = useActiveCompany();
+  const query = useDashboard(company.id);
+  const refresh = useRefreshCompany(company.id);
+  const hidden = useDevice((state) => state.figuresHidden);
+  const hasRecords = company.firstRecordDate !== null;
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: top }}>
+      <ScrollBody onRefresh={refresh}>
+        <DashboardHeader figuresHidden={hidden} />
+        <AccessNews />
+        <UnsentNotice />
+        <ReviewNotice />
+        {!hasRecords && <FirstDayCard />}
+        <QueryView query={query} skeleton={<KpiGridSkeleton />}>
+          {(dashboard) => (
+            <>
+              <KpiGrid dashboard={dashboard} currency={company.currency} hidden={hidden} />
+              {hasRecords && <OpenDaysNotice dashboard={dashboard} />}
+              {hasRecords && <TrendCard hidden={hidden} />}
+              <Button look="plain" size="small" icon="refresh" label="Refresh" onPress={() => void refresh()} />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+const Unbuilt = (): null => null;
+
+export const teamScreens = { Team: { screen: Unbuilt, linking: 'app/team' } };

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { FormBody } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+
+interface WelcomePageProps {
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+export function WelcomePage({ title, message, children }: WelcomePageProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-card" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <FormBody>
+        <View className="grow justify-center gap-4 pb-10">
+          <View className="mb-4 items-center gap-2">
+            <View className="mb-3 h-20 w-20 items-center justify-center rounded-3xl bg-brand shadow-lg">
+              <Icon name="insights" size={40} colour="onFill" />
+            </View>
+            <Text role="heading" className="text-center text-3xl font-bold tracking-tight">
+              {title}
+            </Text>
+            <Text variant="secondary" className="text-center">
+              {message}
+            </Text>
+          </View>
+          {children}
+        </View>
+      </FormBody>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes } from '@/components/ui/classes';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { useUnreadCount } from '@/hooks/useNotifications';
+import { useUnsentCount } from '@/hooks/useUnsent';
+
+interface Tab {
+  label: string;
+  icon: IconName;
+  count?: { value: number; meaning: string };
+  unsent?: boolean;
+}
+
+function TabButton({
+  label,
+  icon,
+  count,
+  unsent,
+  chosen,
+  onPress,
+}: Tab & { chosen: boolean; onPress: () => void }): ReactNode {
+  const counted = count && count.value > 0 ? count : undefined;
+  const spoken = [label, counted && `${counted.value} ${counted.meaning}`, unsent && 'unsent drafts'];
+  return (
+    <Touchable
+      label={spoken.filter(Boolean).join(', ')}
+      role="tab"
+      aria-selected={chosen}
+      onPress={onPress}
+      className="min-h-14 grow items-center justify-center gap-0.5 py-1.5"
+    >
+      <View className="w-14 items-center">
+        <Icon name={icon} size={24} colour={chosen ? 'brandInk' : 'muted'} />
+        {unsent && <View className="absolute -top-0.5 left-2.5 h-3 w-3 rounded-full border-2 border-card bg-unsent" />}
+        {counted && (
+          <View className="absolute -top-1 left-8 min-w-[18px] items-center rounded-full bg-bad px-1">
+            <Text allowFontScaling={false} className="text-[11px] font-bold leading-[18px] text-on-fill">
+              {counted.value > 99 ? '99+' : counted.value}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.2}
+        className={classes('text-[11px] font-medium leading-4', chosen && 'text-brand-ink')}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Each tab takes the room that its label needs, so none is clipped on a narrow phone. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const tabs: Record<string, Tab> = {
+    Dashboard: { label: 'Dashboard', icon: 'dashboard' },
+    Daily: {
+      label: 'Daily',
+      icon: 'receipt-long',
+      count: { value: useActiveCompany().reviewCount, meaning: 'to review' },
+      unsent: useUnsentCount() > 0,
+    },
+    Reports: { label: 'Reports', icon: 'bar-chart' },
+    BalanceSheet: { label: 'Balance sheet', icon: 'account-balance' },
+    More: { label: 'More', icon: 'menu', count: { value: useUnreadCount(), meaning: 'unread' } },
+  };
+  return (
+    <View role="tablist" className="flex-row border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+      {state.routes.map(({ key, name }, index) => {
+        const tab = tabs[name];
+        return (
+          tab && (
+            <TabButton key={key} {...tab} chosen={index === state.index} onPress={() => navigation.navigate(name)} />
+          )
+        );
+      })}
+    </View>
+  );
+}

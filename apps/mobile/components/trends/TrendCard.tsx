@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TrendCard({ hidden }: { hidden: boolean }): ReactNode {
+  return hidden && null;
+}

@@ -1,0 +1,3 @@
+export function useUnsentCount(): number {
+  return 0;
+}

@@ -1,0 +1,16 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// A module then runs when it is first used, so opening the app pays for the dashboard alone.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// Paper would bring a second icon font, of 1.3 MB, that the app never shows.
+const ALIASES = new Map([['@expo/vector-icons/MaterialCommunityIcons', '@expo/vector-icons/MaterialIcons']]);
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, ALIASES.get(name) ?? name, platform);
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });
