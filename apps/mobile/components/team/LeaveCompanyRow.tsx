@@ -1,0 +1,46 @@
+import type { Company } from '@insights/domain/schemas/companies';
+import { counted } from '@insights/domain/wording';
+import { useState, type ReactNode } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { LinkRow } from '@/components/ui/Rows';
+import { useLeaveCompany } from '@/hooks/useLeaveCompany';
+import { useUnsentCount } from '@/hooks/useUnsent';
+import { toast } from '@/lib/toast';
+import { ChangeDialog } from './ChangeDialog';
+
+/** For a member; an owner cannot leave. */
+export function LeaveCompanyRow({ company }: { company: Company }): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const leave = useLeaveCompany();
+  const unsent = useUnsentCount();
+  return (
+    <>
+      <LinkRow
+        tone="bad"
+        icon="exit-to-app"
+        label="Leave company"
+        caption={company.name}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ChangeDialog
+          danger
+          title={`Leave ${company.name}?`}
+          message={`Its figures are erased from this phone, and what you entered stays with the company. To come back, you need ${company.ownerName} to let you in again.`}
+          confirmLabel="Leave"
+          cancelLabel="Stay"
+          change={() => leave(company.id).then(() => toast.done(`You left ${company.name}`))}
+          onClose={() => setAsking(false)}
+        >
+          {unsent > 0 && (
+            <Notice
+              tone="warning"
+              title={counted(unsent, 'unsent draft')}
+              message="Once you leave, unsent drafts cannot reach the company. They stay on this phone as Not applied."
+            />
+          )}
+        </ChangeDialog>
+      )}
+    </>
+  );
+}
