@@ -17,6 +17,7 @@ import { recordWriteRoutes } from './records/write-routes';
 import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
 import { snapshotRoutes } from './snapshots/routes';
+import { spreadsheetRoutes } from './spreadsheets/routes';
 import { teamRoutes } from './team/routes';
 import { MINUTE_MS, toInstant } from './time';
 
@@ -33,6 +34,7 @@ const FEATURES = [
   teamRoutes,
   notificationRoutes,
   snapshotRoutes,
+  spreadsheetRoutes,
 ];
 
 export interface HttpOptions {
