@@ -1,2 +1,7 @@
 /// <reference types="nativewind/types" />
 /// <reference types="expo/types" />
+
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

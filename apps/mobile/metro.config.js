@@ -9,8 +9,11 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 // Paper would bring a second icon font, of 1.3 MB, that the app never shows.
-const ALIASES = new Map([['@expo/vector-icons/MaterialCommunityIcons', '@expo/vector-icons/MaterialIcons']]);
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, ALIASES.get(name) ?? name, platform);
+  context.resolveRequest(
+    context,
+    name.endsWith('/MaterialCommunityIcons') ? '@expo/vector-icons/MaterialIcons' : name,
+    platform,
+  );
 
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });

@@ -19,6 +19,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours placeholders with this one.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(PALETTES.light).map((name) => [kebab(name), `var(--${kebab(name)})`])),
     },
   },

@@ -53,9 +53,9 @@ export function KpiTile({ label, icon, tone, kpi, currency, hidden, wide = false
     <View
       accessible
       testID={`kpi ${label}`}
-      className={classes('grow gap-1 rounded-2xl p-4', fullWidth ? 'basis-full' : 'basis-[40%]', FILLS[tone])}
+      className={classes('grow gap-0.5 rounded-2xl p-4 pt-3', fullWidth ? 'basis-full' : 'basis-[40%]', FILLS[tone])}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="min-h-10 flex-row items-center gap-2">
         <Text variant="label" className="flex-1 text-on-fill">
           {label}
         </Text>

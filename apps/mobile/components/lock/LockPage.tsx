@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/components/ui/classes';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
 import type { Action } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -35,7 +36,7 @@ export function LockPage({
       <StatusBar style="light" />
       <ScrollView contentContainerClassName="grow px-5 py-4">
         <View className="flex-row items-center gap-2">
-          <Icon name="insights" colour="lockAccent" />
+          <Logo size={24} />
           <Text variant="strong" className="text-lock-ink">
             {APP_NAME}
           </Text>

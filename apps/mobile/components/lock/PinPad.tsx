@@ -20,7 +20,7 @@ function PinDots({ typed }: { typed: number }): ReactNode {
   const { lockAccent, neutral } = useColours();
   const tints = Array.from({ length: PIN_LENGTH }, (_, index) => (index < typed ? lockAccent : neutral));
   return (
-    <View role="img" accessible aria-label={`${typed} of ${PIN_LENGTH} digits typed`} aria-live="polite">
+    <View role="status" accessible aria-label={`${typed} of ${PIN_LENGTH} digits typed`}>
       <View aria-hidden pointerEvents="none">
         <OtpInput
           disabled
@@ -88,6 +88,7 @@ export function PinPad({ onPin, onBiometrics }: PinPadProps): ReactNode {
 
 const styles = StyleSheet.create({
   dot: {
+    color: 'transparent',
     width: 16,
     height: 16,
     margin: 8,

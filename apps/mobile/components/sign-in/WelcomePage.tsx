@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
 import { FormBody } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 
@@ -19,7 +19,7 @@ export function WelcomePage({ title, message, children }: WelcomePageProps): Rea
         <View className="grow justify-center gap-4 pb-10">
           <View className="mb-4 items-center gap-2">
             <View className="mb-3 h-20 w-20 items-center justify-center rounded-3xl bg-brand shadow-lg">
-              <Icon name="insights" size={40} colour="onFill" />
+              <Logo size={52} />
             </View>
             <Text role="heading" className="text-center text-3xl font-bold tracking-tight">
               {title}

@@ -1,0 +1,76 @@
+import { expect, inspectScreen, test } from './support/fixtures';
+import { button, kpi, restart, text } from './support/phone';
+
+test('exact figures are set against the same days of last year', async ({ server, owner, company, openApp }) => {
+  server.setNow('2026-05-12T06:30:00Z');
+  const date = (year: number, day: number) => `${year}-05-${String(day).padStart(2, '0')}`;
+  for (let day = 1; day <= 14; day++)
+    await company.close(date(2025, day), { salesByCategory: { Retail: 100000 }, directCost: 90000 });
+  for (let day = 1; day <= 10; day++)
+    await company.close(date(2026, day), {
+      salesByCategory: { Retail: 110000.05 },
+      directCost: 95000,
+      interest: 20000,
+    });
+  const page = await openApp(owner, { company });
+
+  await expect(kpi(page, 'MTD sales')).toContainText(/₹11,00,000\.50.*Up 10%/);
+  await expect(kpi(page, 'EBITDA')).toContainText(/₹1,50,000\.50.*Up 50%/);
+  await expect(kpi(page, 'Profit before tax')).toContainText(/−₹49,999\.50.*Down ₹1,49,999\.50/);
+  await expect(text(page, 'against 1–10 May 2025')).toBeVisible();
+  await expect(text(page, '2 days of May not closed')).toBeVisible();
+  await inspectScreen(page, 'dashboard');
+
+  await button(page, 'Hide figures').click();
+  await expect(text(page, '₹')).toHaveCount(0);
+});
+
+test('uneven counts of closed days show both counts, and a long figure stays whole on a narrow phone', async ({
+  owner,
+  company,
+  openApp,
+}) => {
+  await company.close('2025-05-01', 50);
+  for (const date of ['2026-05-01', '2026-05-02']) await company.close(date, 9999999999.99);
+  const page = await openApp(owner, { company, viewport: { width: 320, height: 640 } });
+
+  await expect(kpi(page, 'YTD sales')).toContainText('Last year ₹50 in 1 day; this year 2 days');
+  const figure = kpi(page, 'YTD sales').getByText('₹19,99,99,99,999.98');
+  expect(await figure.evaluate((line) => [line.scrollWidth <= line.clientWidth, line.clientHeight])).toEqual([
+    true,
+    32,
+  ]);
+  await inspectScreen(page, 'dashboard-narrow');
+});
+
+test('offline, cached figures open under their age, and refresh by themselves afterwards', async ({
+  server,
+  owner,
+  company,
+  openApp,
+}) => {
+  await company.close('2026-05-03', 1500);
+  const page = await openApp(owner, { company });
+  await expect(kpi(page, 'MTD sales')).toContainText('₹1,500');
+  await company.close('2026-05-04', 999);
+
+  server.switches.offline = true;
+  await restart(page);
+  await expect(text(page, /Last updated 10 May 2026, 12:0\d pm/)).toBeVisible();
+  await expect(kpi(page, 'MTD sales')).toContainText('₹1,500');
+  await inspectScreen(page, 'dashboard-offline');
+
+  server.switches.offline = false;
+  await expect(kpi(page, 'MTD sales')).toContainText('₹2,499');
+  await expect(text(page, 'Last updated')).toHaveCount(0);
+});
+
+test('with nothing cached, a failure offers a retry', async ({ server, owner, company, openApp }) => {
+  server.switches.forbidden = true;
+  const page = await openApp(owner, { company });
+  await expect(text(page, "You don't have permission for this company")).toBeVisible();
+  await inspectScreen(page, 'dashboard-failed');
+  server.switches.forbidden = false;
+  await button(page, 'Retry').click();
+  await expect(kpi(page, 'MTD sales')).toContainText('₹0');
+});
