@@ -1,23 +1,5 @@
-import fs from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import zlib from 'node:zlib';
-import { DIST_DIR, expo } from './lib/commands.mjs';
+import { APP_DIR, DIST_DIR } from './lib/commands.mjs';
+import { exportForWeb } from './lib/web-export';
 
-const WEB_DIR = path.join(DIST_DIR, 'web');
-const COMPRESSIBLE = /\.(?:css|html|ico|js|json|otf|svg|ttf)$/;
-// The two highest levels take many times as long, for a few percent.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
-
-const brotli = promisify(zlib.brotliCompress);
-const gzip = promisify(zlib.gzip);
-
-async function compress(file: string): Promise<void> {
-  const bytes = await fs.readFile(file);
-  await fs.writeFile(`${file}.br`, await brotli(bytes, BROTLI));
-  await fs.writeFile(`${file}.gz`, await gzip(bytes, { level: zlib.constants.Z_BEST_COMPRESSION }));
-}
-
-await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR]);
-const files = await fs.readdir(WEB_DIR, { recursive: true });
-await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(path.join(WEB_DIR, file))));
+await exportForWeb(APP_DIR, path.join(DIST_DIR, 'web'));

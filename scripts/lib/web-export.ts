@@ -1,0 +1,25 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { expo } from './commands.mjs';
+
+const COMPRESSIBLE = /\.(?:css|html|ico|js|json|otf|svg|ttf)$/;
+// The two highest levels take many times as long, for a few percent.
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+const brotli = promisify(zlib.brotliCompress);
+const gzip = promisify(zlib.gzip);
+
+async function compress(file: string): Promise<void> {
+  const bytes = await fs.readFile(file);
+  await fs.writeFile(`${file}.br`, await brotli(bytes, BROTLI));
+  await fs.writeFile(`${file}.gz`, await gzip(bytes, { level: zlib.constants.Z_BEST_COMPRESSION }));
+}
+
+/** Builds an Expo app for the web, with compressed copies for the server to send as they are. */
+export async function exportForWeb(appDir: string, outDir: string): Promise<void> {
+  await expo(['export', '--platform', 'web', '--output-dir', outDir], { cwd: appDir });
+  const files = await fs.readdir(outDir, { recursive: true });
+  await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(path.join(outDir, file))));
+}
