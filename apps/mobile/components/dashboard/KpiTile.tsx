@@ -9,6 +9,7 @@ import { classes } from '@/components/ui/classes';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { FILLS, type Tone } from '@/components/ui/tones';
+import { fittingSize } from '@/lib/fitting-size';
 
 const ARROWS = { up: 'arrow-upward', down: 'arrow-downward', level: 'remove' } as const;
 
@@ -21,16 +22,7 @@ function describeDelta(kpi: Kpi, currency: string): { text: string; icon?: IconN
 }
 
 const PADDING = 16;
-const FIGURE_SIZE = 24;
 const SMALLEST_FIGURE_SIZE = 14;
-/** A bold tabular digit's width, as a share of the font size. */
-const DIGIT_WIDTH = 0.6;
-
-/** A long figure gets smaller type, never fewer digits. */
-function fittingSize(figure: string, room: number, fontScale: number): number {
-  const digitWidths = figure.length - (figure.match(/[,.]/g)?.length ?? 0) / 2;
-  return Math.floor(Math.min(FIGURE_SIZE * fontScale, room / (digitWidths * DIGIT_WIDTH)));
-}
 
 export interface KpiTileProps {
   label: string;

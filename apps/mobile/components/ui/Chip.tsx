@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { classes } from './classes';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -52,8 +52,26 @@ export interface ChoiceProps<Value> {
 
 /** One choice out of a row that scrolls sideways. It runs to the edges of a parent with the list gutter. */
 export function ChipRow<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const { width } = useWindowDimensions();
+  const row = useRef<ScrollView>(null);
+  const centres = useRef(new Map<Value, number>());
+  const centreChosen = useCallback(
+    (animated: boolean) => {
+      const centre = centres.current.get(value);
+      if (centre !== undefined) row.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated });
+    },
+    [value, width],
+  );
+  useEffect(() => centreChosen(true), [centreChosen]);
+
+  const notePlace = (choice: Value, { x, width: chipWidth }: LayoutRectangle): void => {
+    centres.current.set(choice, x + chipWidth / 2);
+    if (choice === value) centreChosen(false);
+  };
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -61,13 +79,14 @@ export function ChipRow<Value>({ label, choices, value, onChange }: ChoiceProps<
     >
       <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
         {choices.map((choice) => (
-          <Chip
-            key={String(choice.value)}
-            label={choice.label}
-            leading={choice.leading}
-            chosen={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
+          <View key={String(choice.value)} onLayout={({ nativeEvent }) => notePlace(choice.value, nativeEvent.layout)}>
+            <Chip
+              label={choice.label}
+              leading={choice.leading}
+              chosen={choice.value === value}
+              onPress={() => onChange(choice.value)}
+            />
+          </View>
         ))}
       </View>
     </ScrollView>
