@@ -74,3 +74,15 @@ test('with nothing cached, a failure offers a retry', async ({ server, owner, co
   await button(page, 'Retry').click();
   await expect(kpi(page, 'MTD sales')).toContainText('₹0');
 });
+
+test("a hotspot's log-in page counts as no connection, and signs nobody out", async ({ owner, company, openApp }) => {
+  await company.close('2026-05-03', 1500);
+  const page = await openApp(owner, { company });
+  await expect(kpi(page, 'MTD sales')).toContainText('₹1,500');
+  await page.route(/\/(companies|health)/, (route) =>
+    route.fulfill({ status: 401, body: '<h1>Log in to the Wi-Fi</h1>' }),
+  );
+  await button(page, 'Refresh').click();
+  await expect(text(page, 'Last updated')).toBeVisible();
+  await expect(kpi(page, 'MTD sales')).toContainText('₹1,500');
+});

@@ -44,6 +44,12 @@ export function onContact(listener: (contact: Contact) => void): () => void {
   return () => listeners.delete(listener);
 }
 
+/** A hotspot's log-in page or a proxy may answer in the server's place, and that must not pass for a save or a refusal. */
+function fromOurServer(response: AxiosResponse): AxiosResponse | undefined {
+  // A proxy's refusal of a large upload is the one answer of theirs that stands.
+  return response.headers['x-server-time'] || response.status === 413 ? response : undefined;
+}
+
 function errorOf(response: AxiosResponse | undefined): ApiError {
   if (!response) return new ApiError(0, { code: 'no_connection', message: NO_CONNECTION });
   const reply = errorSchema.safeParse(response.data);
@@ -60,10 +66,12 @@ export async function send({ path, body, contentType, token = currentToken(), ..
     ...(token && { authorization: `Bearer ${token}` }),
     'content-type': contentType ?? (body !== undefined && 'application/json'),
   };
-  const response = await http.request({ url: path, data: body, headers, ...config }).catch((error: unknown) => {
-    if (axios.isCancel(error)) throw error;
-    return undefined;
-  });
+  const response = await http
+    .request({ url: path, data: body, headers, ...config })
+    .then(fromOurServer, (error: unknown) => {
+      if (axios.isCancel(error)) throw error;
+      return undefined;
+    });
   const contact: Contact = {
     path,
     token,

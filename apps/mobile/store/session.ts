@@ -1,6 +1,7 @@
 import type { Session, User } from '@insights/domain/schemas/account';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { forgetAddress } from '@/lib/address-bar';
 import { eraseCache } from '@/lib/cache-storage';
 import { secureStorage } from '@/lib/secure-storage';
 
@@ -37,4 +38,5 @@ export function endSession(because: string | null = null): void {
     tokenToRevoke: session?.token ?? null,
   }));
   void eraseCache();
+  forgetAddress();
 }
