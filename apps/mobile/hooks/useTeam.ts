@@ -22,6 +22,7 @@ import { ask, send } from '@/lib/api';
 import { useCompanies } from './useCompanies';
 
 const TEAM_KEY = ['team'];
+const RELOAD_EVERY_MS = 30_000;
 
 /** The companies whose team this user manages, by name. */
 export function useOwnedCompanies(): Company[] {
@@ -37,7 +38,12 @@ export function useOwnedCompanies(): Company[] {
 
 /** Never taken as fresh, since people join and leave from their own phones. */
 export function useTeam(): UseQueryResult<Team> {
-  return useQuery({ queryKey: TEAM_KEY, queryFn: () => ask(teamSchema, { path: '/team' }), staleTime: 0 });
+  return useQuery({
+    queryKey: TEAM_KEY,
+    queryFn: () => ask(teamSchema, { path: '/team' }),
+    staleTime: 0,
+    refetchInterval: RELOAD_EVERY_MS,
+  });
 }
 
 export function useAccessLog(): UseInfiniteQueryResult<AccessEvent[]> {

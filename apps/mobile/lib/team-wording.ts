@@ -16,6 +16,10 @@ export function roleWords(role: Role): { can: string[]; cannot: string[] } {
 
 export const OWNER_ONLY_WORDS = wordsOf(ABILITIES.filter((ability) => !SHARED_ABILITIES.includes(ability)));
 
+export function withIds<Item extends { id: string }>(items: readonly Item[], ids: readonly string[]): Item[] {
+  return items.filter(({ id }) => ids.includes(id));
+}
+
 export function named(companies: readonly { name: string }[]): string {
   return listed(companies.map(({ name }) => name));
 }
