@@ -35,10 +35,10 @@ export function namedBriefly(companies: readonly { name: string }[]): string {
 
 const HOUR_MS = 3_600_000;
 
-/** "7 days left" or "5 hours left"; null once the time is up. */
-export function timeLeftLabel(expiresAt: string, now: number): string | null {
+/** "7 days left" or "5 hours left"; false once the time is up. */
+export function timeLeftLabel(expiresAt: string, now: number): string | false {
   const hours = (Date.parse(expiresAt) - now) / HOUR_MS;
-  if (hours <= 0) return null;
+  if (hours <= 0) return false;
   if (hours < 1) return 'Under an hour left';
   return `${hours < 24 ? counted(Math.floor(hours), 'hour') : counted(Math.round(hours / 24), 'day')} left`;
 }

@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useTimeLeft } from '@/hooks/useTimeLeft';
+import { useServerClock } from '@/hooks/useServerClock';
 import { shareText } from '@/lib/share-text';
 import { addressOf } from '@/lib/team-rows';
-import { namedBriefly, withIds } from '@/lib/team-wording';
+import { namedBriefly, timeLeftLabel, withIds } from '@/lib/team-wording';
 import { toast } from '@/lib/toast';
 import { RoleLine } from './RoleLine';
 import type { TeamQuestion } from './TeamDialog';
@@ -23,8 +23,8 @@ interface InviteCardProps {
 
 export const InviteCard = memo(function InviteCard({ invite, companies, onAsk }: InviteCardProps): ReactNode {
   const address = addressOf(invite);
-  const timeLeft = useTimeLeft(invite.expiresAt);
-  const pending = invite.status === 'pending' && timeLeft !== null;
+  const timeLeft = useServerClock((now) => timeLeftLabel(invite.expiresAt, now));
+  const pending = invite.status === 'pending' && timeLeft !== false;
   const action = (label: string) => ({
     label,
     'aria-label': `${label}, ${address}`,
