@@ -25,6 +25,8 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // In kibibytes. The operating system caches the file already.
+  connection.pragma('cache_size = -2000');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     maxSize: 200_000,

@@ -1,5 +1,6 @@
 import type { Month } from '@insights/domain/calendar';
 import { financialYearRange } from '@insights/domain/financial-year';
+import type { Money } from '@insights/domain/money';
 import {
   buildMonthlyReport,
   REPORT_FIELDS,
@@ -12,12 +13,24 @@ import { prepared, type Arg } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { closedDaysIn, type CompanyRange } from './day-ranges';
 
-const sumByMonth = prepared((db, arg: Arg<CompanyRange>) =>
-  closedDaysIn(db, arg)
-    .select(sql<Month>`substr(date, 1, 7)`.as('month'))
-    .select(({ fn }) => Object.values(REPORT_FIELDS).map((field) => fn.sum<number>(field).as(field)))
-    .groupBy('month'),
-);
+type SumByMonth = (db: Db, range: CompanyRange) => Promise<{ month: Month; total: Money }[]>;
+
+function sumByMonth(report: ReportKind): SumByMonth {
+  return prepared((db, arg: Arg<CompanyRange>) =>
+    closedDaysIn(db, arg)
+      .select(({ fn }) => [
+        sql<Month>`substr(date, 1, 7)`.as('month'),
+        fn.sum<Money>(REPORT_FIELDS[report]).as('total'),
+      ])
+      .groupBy('month'),
+  );
+}
+
+const SUMS: Record<ReportKind, SumByMonth> = {
+  operating: sumByMonth('operating'),
+  cost: sumByMonth('cost'),
+  consumption: sumByMonth('consumption'),
+};
 
 export async function readMonthly(
   db: Db,
@@ -27,6 +40,6 @@ export async function readMonthly(
 ): Promise<MonthlyReport> {
   const { from } = financialYearRange(year - 1, fyStartMonth);
   const { to } = financialYearRange(year, fyStartMonth);
-  const months = await sumByMonth(db, { companyId: id, from, to });
-  return buildMonthlyReport(year, fyStartMonth, new Map(months.map((row) => [row.month, row[REPORT_FIELDS[report]]])));
+  const months = await SUMS[report](db, { companyId: id, from, to });
+  return buildMonthlyReport(year, fyStartMonth, new Map(months.map(({ month, total }) => [month, total])));
 }

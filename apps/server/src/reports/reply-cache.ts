@@ -4,7 +4,7 @@ import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { hashOf } from '../identifiers';
 
-const CACHE_BYTES = 16 * 1024 * 1024;
+const CACHE_BYTES = 32 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 400;
 
 interface CachedReply {
@@ -14,12 +14,8 @@ interface CachedReply {
   etag: string;
 }
 
-/** Sends the company's report of that name, calling `serialise` only if the cached one no longer stands. */
-export type SendReport = (
-  reply: FastifyReply,
-  name: string,
-  serialise: (today: Day) => Promise<string>,
-) => Promise<void>;
+/** Sends the company's report of that name, calling `build` for its wire form only if the cached one no longer stands. */
+export type SendReport = (reply: FastifyReply, name: string, build: (today: Day) => Promise<object>) => Promise<void>;
 
 /**
  * A reply stands while the company's data version and its today do. The gate reads the version from the
@@ -31,7 +27,7 @@ export function createReplyCache(now: () => number): SendReport {
     sizeCalculation: ({ body }) => body.length + ENTRY_OVERHEAD_BYTES,
   });
 
-  return async (reply, name, serialise) => {
+  return async (reply, name, build) => {
     const { admission, headers } = reply.request;
     const { id, dataVersion, timeZone } = admission.company;
     const today = todayIn(timeZone, now());
@@ -39,7 +35,7 @@ export function createReplyCache(now: () => number): SendReport {
 
     let cached = replies.get(key);
     if (cached?.dataVersion !== dataVersion || cached.today !== today) {
-      const body = await serialise(today);
+      const body = JSON.stringify(await build(today));
       // From the body and not the version, which starts again from an earlier number after a restore.
       cached = { dataVersion, today, body, etag: `"${hashOf(body)}"` };
       replies.set(key, cached);

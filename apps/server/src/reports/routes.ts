@@ -14,11 +14,7 @@ import type { Services } from '../services';
 import { readDashboard } from './dashboard';
 import { readMonthly } from './monthly';
 import { createReplyCache } from './reply-cache';
-import { readTrend } from './trends';
-
-function toJson<Schema extends z.ZodType>(schema: Schema, report: z.output<Schema>): string {
-  return JSON.stringify(z.encode(schema, report));
-}
+import { encodeTrend, readTrend } from './trends';
 
 export function reportRoutes(app: Api, { db, now }: Services): void {
   const sendReport = createReplyCache(now);
@@ -30,7 +26,9 @@ export function reportRoutes(app: Api, { db, now }: Services): void {
       schema: { summary: 'The five KPIs, each beside last year', params, response: { 200: dashboardSchema } },
     },
     ({ admission: { company } }, reply) =>
-      sendReport(reply, 'dashboard', async (today) => toJson(dashboardSchema, await readDashboard(db, company, today))),
+      sendReport(reply, 'dashboard', async (today) =>
+        z.encode(dashboardSchema, await readDashboard(db, company, today)),
+      ),
   );
 
   app.get(
@@ -47,7 +45,7 @@ export function reportRoutes(app: Api, { db, now }: Services): void {
     ({ admission: { company }, query: { days, to } }, reply) =>
       sendReport(reply, `trends ${days} ${to}`, async (today) => {
         if (to && to > today) throw invalid('A trend cannot end in the future.', 'to');
-        return toJson(trendSchema, await readTrend(db, company, lastDays(days, to ?? today)));
+        return encodeTrend(await readTrend(db, company, lastDays(days, to ?? today)));
       }),
   );
 
@@ -65,7 +63,7 @@ export function reportRoutes(app: Api, { db, now }: Services): void {
     ({ admission: { company }, query: { report, year } }, reply) =>
       sendReport(reply, `monthly ${report} ${year}`, async (today) => {
         const chosenYear = year ?? financialYearOf(today, company.fyStartMonth);
-        return toJson(monthlySchema, await readMonthly(db, company, report, chosenYear));
+        return z.encode(monthlySchema, await readMonthly(db, company, report, chosenYear));
       }),
   );
 }
