@@ -89,6 +89,13 @@ function stepsFor(world: World, { callers, params }: Awaited<ReturnType<typeof c
     [`GET ${C}/dashboard`]: { allowed: MEMBERS },
     [`GET ${C}/trends`]: { allowed: MEMBERS },
     [`GET ${C}/monthly`]: { allowed: READERS, query: '?report=cost' },
+    [`POST ${C}/import`]: {
+      allowed: OWNER,
+      body: 'Date,Retail\n2026-04-01,1',
+      headers: { 'content-type': 'text/csv' },
+    },
+    [`GET ${C}/import-template`]: { allowed: OWNER },
+    [`GET ${C}/export`]: { allowed: READERS },
     [`POST ${C}/snapshots`]: { allowed: ['connector'], body: SNAPSHOT, refusal: 401 },
     [`GET ${C}/snapshots/latest`]: { allowed: READERS },
 

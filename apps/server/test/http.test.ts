@@ -99,6 +99,14 @@ test('requests are limited by token, and by address for anyone without a valid o
   for (const route of ['/health', '/']) expect(await server.client().status('GET', route)).toBe(200);
 });
 
+test('one address cannot have codes sent to any number of contacts', async () => {
+  const server = await startServer({ rateLimitPerMinute: 600 });
+  for (let count = 0; count < 105; count++)
+    await server.client().send('POST', '/auth/code', { contact: `guest${count}@example.com` });
+  expect(server.messages).toHaveLength(100);
+  expect(await server.client().status('GET', '/server-info')).toBe(200);
+});
+
 test('behind a trusted proxy, each client has its own count', async () => {
   const nobody = (await startServer({ rateLimitPerMinute: 1, trustedProxies: ['127.0.0.1'] })).client();
   const from = (address: string) => nobody.status('GET', '/server-info', undefined, { 'x-forwarded-for': address });

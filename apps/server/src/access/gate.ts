@@ -1,6 +1,6 @@
 import { roleAllows, type Ability, type Role } from '@insights/domain/roles';
 import { idSchema } from '@insights/domain/schemas/common';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyReply, FastifyRequest } from 'fastify';
 import { keepSessionAlive, SESSION_LIFE_MS } from '../auth/sessions';
 import { prepared, type Arg } from '../database/prepared';
 import type { CompanyRow } from '../database/tables';
@@ -98,7 +98,8 @@ export function installGate(app: Api, services: Services, throttle: Throttle | u
   for (const field of ['credentialHash', 'userId', 'admission']) app.decorateRequest(field);
 
   app.addHook('onRoute', (route) => {
-    const access = route.config?.access;
+    const config: FastifyContextConfig = route.config ?? {};
+    const { access } = config;
     if (!access) throw new Error(`${route.url} must say who may call it, in config.access.`);
     if (access === 'open') return;
 
@@ -106,7 +107,7 @@ export function installGate(app: Api, services: Services, throttle: Throttle | u
       let refusal: ApiError | undefined;
       if (access === 'connector') refusal = await admitConnector(services, request);
       else if (access !== 'anyone') refusal = await admitUser(services, request, access);
-      await throttle?.(request);
+      await throttle?.(request, config);
       if (refusal) throw refusal;
       // From this the app learns of a change of role at its next contact.
       if (request.admission) reply.header('x-company-role', request.admission.role);

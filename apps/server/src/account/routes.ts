@@ -41,7 +41,7 @@ export function accountRoutes(app: Api, services: Services): void {
   app.post(
     '/me/contact/code',
     {
-      config,
+      config: { ...config, sendsCode: true },
       schema: {
         summary: 'Send a code to a further contact',
         body: codeRequestSchema,

@@ -21,7 +21,7 @@ export function authRoutes(app: Api, services: Services): void {
   app.post(
     '/auth/code',
     {
-      config: { access: 'anyone' },
+      config: { access: 'anyone', sendsCode: true },
       schema: { summary: 'Send a sign-in code', body: codeRequestSchema, response: { 200: codeSentSchema } },
     },
     ({ body }) => sendCode(services, body),

@@ -25,6 +25,8 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // In pages. A longer log means that a page written many times is copied back once.
+  connection.pragma('wal_autocheckpoint = 4000');
   // In kibibytes. The operating system caches the file already.
   connection.pragma('cache_size = -2000');
 

@@ -37,7 +37,7 @@ export async function listInvites(
     .innerJoin('inviteCompanies', 'inviteCompanies.inviteId', 'invites.id')
     .innerJoin('companies', 'companies.id', 'inviteCompanies.companyId')
     .selectAll('invites')
-    .select(['users.displayName as ownerName', 'companyId', 'companies.name as companyName'])
+    .select(['users.displayName as ownerName', 'companyId', 'companies.name as companyName', 'timeZone'])
     .where((eb) => eb.and({ createdBy: ownerId, 'invites.id': filter.id, status: filter.status }))
     .orderBy('expiresAt', 'desc')
     .orderBy('companies.createdAt')

@@ -13,9 +13,11 @@ import { ApiError } from '../errors';
 import type { Services } from '../services';
 import { logAccess } from '../team/access-log';
 import { DAY_MS } from '../time';
-import { invitationLetter, INVITE_LIFE_DAYS } from './invitation';
+import { invitationLetter } from './invitation';
 import { readInvite, toInvite } from './queries';
 import { alreadyAccepted, withdrawInvites } from './withdraw';
+
+const INVITE_LIFE_MS = 7 * DAY_MS;
 
 const daily = (name: string, most: number, problem: string): Limit => ({ name, most, periodMs: DAY_MS, problem });
 
@@ -43,7 +45,7 @@ async function refuseMembers(trx: Db, { ownerId, contact }: InviteRequest, compa
 
 async function storeInvite(write: Write, request: InviteRequest, companies: CompanyRow[]): Promise<string> {
   const { ownerId, contact, role } = request;
-  const expiresAt = write.now + INVITE_LIFE_DAYS * DAY_MS;
+  const expiresAt = write.now + INVITE_LIFE_MS;
   const invite: InviteRow = { id: randomUUID(), contact, role, status: 'pending', createdBy: ownerId, expiresAt };
   await write.trx.insertInto('invites').values(invite).execute();
   await write.trx
