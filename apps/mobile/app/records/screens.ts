@@ -1,11 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { needs, SHEET } from '../screen-options';
-
-const Unbuilt = (): null => null;
-const UnbuiltDay: (props: StaticScreenProps<{ date: string }>) => null = Unbuilt;
+import { HistoryScreen } from './HistoryScreen';
+import { RecordScreen } from './RecordScreen';
+import { ReviewScreen } from './ReviewScreen';
+import { UnsentScreen } from './UnsentScreen';
 
 export const recordScreens = {
-  Record: { screen: UnbuiltDay, linking: 'app/day/:date', options: SHEET, layout: needs('readFigures') },
-  Review: { screen: Unbuilt, linking: 'app/review', layout: needs('reviewDays') },
-  Unsent: { screen: Unbuilt, linking: 'app/unsent' },
+  Record: { screen: RecordScreen, linking: 'app/day/:date', options: SHEET, layout: needs('readFigures') },
+  History: { screen: HistoryScreen, linking: 'app/day/:date/history', layout: needs('readFigures') },
+  Review: { screen: ReviewScreen, linking: 'app/review', layout: needs('reviewDays') },
+  Unsent: { screen: UnsentScreen, linking: 'app/unsent' },
 };

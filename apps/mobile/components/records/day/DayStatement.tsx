@@ -1,0 +1,80 @@
+import { dayLabel, momentLabel } from '@insights/domain/date-labels';
+import { totalsOf } from '@insights/domain/figures';
+import { formatMoney } from '@insights/domain/money-format';
+import type { DailyRecord } from '@insights/domain/schemas/records';
+import type { LineCheck } from '@insights/domain/usual';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Amount } from '@/components/ui/Amount';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { SinceLastClose } from './SinceLastClose';
+
+const ODD_BADGES = {
+  high: { label: 'High', icon: 'arrow-upward' },
+  low: { label: 'Low', icon: 'arrow-downward' },
+} as const;
+
+function Headline({ record }: { record: DailyRecord }): ReactNode {
+  const { currency, timeZone } = useActiveCompany();
+  const { grossSales, profitBeforeTax } = totalsOf(record);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+        <View accessible>
+          <Text variant="secondary">Sales</Text>
+          <Amount variant="figure" amount={grossSales} currency={currency} />
+        </View>
+        <View accessible className="items-end">
+          <Text variant="secondary">{profitBeforeTax < 0 ? 'Loss' : 'Profit'}</Text>
+          <Amount variant="figure" amount={profitBeforeTax} currency={currency} />
+        </View>
+      </View>
+      <View className="gap-0.5 border-t border-line pt-3">
+        <Text variant="caption">
+          Entered by {record.updatedByName} on {momentLabel(record.updatedAt, timeZone)}
+        </Text>
+        {record.closedAt !== null && (
+          <Text variant="caption">
+            Closed by {record.closedByName} on {momentLabel(record.closedAt, timeZone)}
+          </Text>
+        )}
+        {record.note !== '' && (
+          <Text variant="secondary" className="pt-1.5 text-ink">
+            {record.note}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+/** A day from sales down to profit. A line that has a usual amount shows it. */
+export function DayStatement({ record, checks }: { record: DailyRecord; checks: LineCheck[] }): ReactNode {
+  const { currency } = useActiveCompany();
+  const rows = checks.filter(({ line, amount, usual }) => line.isTotal || amount !== 0 || Boolean(usual));
+  const usualDay = `Usual ${dayLabel(record.date, 'weekdayName')}`;
+  return (
+    <>
+      <Headline record={record} />
+      {record.reopenReason !== null && <SinceLastClose record={record} />}
+      <Card className="py-1">
+        {rows.map(({ line, amount, usual, odd }, index) => (
+          <ValueRow
+            key={line.key}
+            label={line.label}
+            caption={usual === null ? undefined : `${usualDay} ${formatMoney(usual, currency)}`}
+            strong={line.isTotal}
+            divided={index > 0 && (line.isTotal || rows[index - 1]?.line.isTotal)}
+          >
+            {odd && <Badge tone="warning" {...ODD_BADGES[odd]} />}
+            <Amount variant={line.isTotal ? 'strong' : 'body'} amount={amount} currency={currency} />
+          </ValueRow>
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { withCurrentNames } from '@insights/domain/day-lines';
+import { sameFigures } from '@insights/domain/figures';
+import type { Company } from '@insights/domain/schemas/companies';
+import { useState, type ReactNode } from 'react';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { DayFormState } from '@/hooks/useDayForm';
+import type { DayState } from '@/lib/draft-queue/day-state';
+import { Changes } from '../Comparison';
+
+/** Says that the form holds text from an earlier visit. */
+export function RestoredNotice({ form }: { form: DayFormState }): ReactNode {
+  const [restored, setRestored] = useState(form.isTyped);
+  const [asking, setAsking] = useState(false);
+  if (!restored) return null;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="edit"
+        message="You typed this earlier, and have not saved it."
+        action={{ label: 'Discard', onPress: () => setAsking(true) }}
+      />
+      {asking && (
+        <ConfirmDialog
+          danger
+          title="Discard what you typed?"
+          message="The day goes back to how it was last saved."
+          confirmLabel="Discard typing"
+          cancelLabel="Keep it"
+          onConfirm={() => {
+            form.discard();
+            setRestored(false);
+          }}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ChangedMeanwhileProps {
+  company: Company;
+  day: DayState;
+  form: DayFormState;
+}
+
+/** Someone else has saved or deleted the day since typing began. */
+export function ChangedMeanwhile({ company, day, form: { start, shown } }: ChangedMeanwhileProps): ReactNode {
+  const [from, to] = [start, shown].map(({ figures }) => figures && withCurrentNames(figures, company));
+  if (from && to ? sameFigures(from, to) : !from && !to) return null;
+  return (
+    <Card role="status" className="gap-2 border-warning-ink">
+      <Text variant="label" className="font-semibold text-warning-ink">
+        {day.record
+          ? `${day.record.updatedByName} saved this day while you were typing`
+          : 'This draft has been deleted'}
+      </Text>
+      <Changes company={company} from={start.figures} to={shown.figures} />
+      <Text variant="caption">Saving puts your figures in its place. The other copy stays in the history.</Text>
+    </Card>
+  );
+}

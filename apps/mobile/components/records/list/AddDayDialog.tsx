@@ -1,0 +1,33 @@
+import type { Day, Month } from '@insights/domain/calendar';
+import { dayLabel } from '@insights/domain/date-labels';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useMonthDays } from '@/hooks/useDays';
+import { statusesOf } from '@/lib/month-view';
+import { MonthCalendar } from '../MonthCalendar';
+import { MonthStepper } from '../MonthStepper';
+
+interface AddDayDialogProps {
+  companyId: string;
+  firstShown: Month;
+  today: Day;
+  onPick: (date: Day) => void;
+  onClose: () => void;
+}
+
+export function AddDayDialog({ companyId, firstShown, today, onPick, onClose }: AddDayDialogProps): ReactNode {
+  const [month, setMonth] = useState(firstShown);
+  const { query, days } = useMonthDays(companyId, month);
+  const statuses = statusesOf(days, today, query.data !== undefined);
+  return (
+    <Dialog title="Which day?" onClose={onClose}>
+      <View className="-mx-3 gap-1">
+        <MonthStepper month={month} latest={today} onChange={setMonth} />
+        <MonthCalendar month={month} latest={today} value={today} statuses={statuses} onPick={onPick} />
+      </View>
+      <Button size="large" label={`Today, ${dayLabel(today, 'short')}`} onPress={() => onPick(today)} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Day } from '@insights/domain/calendar';
+import { dayLabel } from '@insights/domain/date-labels';
+import type { Money } from '@insights/domain/money';
+import { formatMoney } from '@insights/domain/money-format';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Amount } from '@/components/ui/Amount';
+import { Badge } from '@/components/ui/Badge';
+import { TouchableCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
+import { useTypedStart } from '@/hooks/useDays';
+import type { DayStatus } from '@/lib/draft-queue/day-state';
+import { STATUSES } from '../statuses';
+
+const NOT_SAVED = 'Typed, not saved';
+const GAP = 'min-h-12 flex-row items-center gap-2 rounded-2xl border border-dashed border-field-line px-4 py-2';
+
+interface DayRowProps {
+  date: Day;
+  status: DayStatus;
+  sales: Money | null;
+  caption: string;
+  onOpen: (date: Day) => void;
+}
+
+function MissingRow({ date, isTyped, onOpen }: Pick<DayRowProps, 'date' | 'onOpen'> & { isTyped: boolean }): ReactNode {
+  const canFill = useCan('editDrafts');
+  const day = dayLabel(date, 'weekday');
+  const state = isTyped ? NOT_SAVED : STATUSES.missing.label;
+  const content = (
+    <>
+      <Text variant="label" className="flex-1 text-muted">
+        {day}
+      </Text>
+      <Text variant="caption" className={isTyped ? 'font-semibold text-warning-ink' : undefined}>
+        {state}
+      </Text>
+    </>
+  );
+  if (!canFill && !isTyped) return <View className={GAP}>{content}</View>;
+  return (
+    <Touchable label={`${day}, ${state}`} onPress={() => onOpen(date)} className={GAP}>
+      {content}
+      <Icon name={isTyped ? 'edit' : 'add-circle-outline'} colour="brandInk" />
+    </Touchable>
+  );
+}
+
+/** Its props are plain values, so a change to one day redraws one row. */
+export const DayRow = memo(function DayRow({ date, status, sales, caption, onOpen }: DayRowProps): ReactNode {
+  const { id, currency } = useActiveCompany();
+  const isTyped = useTypedStart(id, date) !== undefined;
+  if (status === 'missing') return <MissingRow date={date} isTyped={isTyped} onOpen={onOpen} />;
+
+  const day = dayLabel(date, 'weekday');
+  const spoken = [day, STATUSES[status].label, sales !== null && formatMoney(sales, currency), isTyped && NOT_SAVED];
+  return (
+    <TouchableCard label={spoken.filter(Boolean).join(', ')} onPress={() => onOpen(date)} className="gap-1 py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="strong">{day}</Text>
+        {sales !== null && <Amount amount={sales} currency={currency} className="font-bold" />}
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          className={isTyped ? 'flex-1 font-semibold text-warning-ink' : 'flex-1'}
+        >
+          {isTyped ? NOT_SAVED : caption}
+        </Text>
+        <Badge {...STATUSES[status]} />
+      </View>
+    </TouchableCard>
+  );
+});

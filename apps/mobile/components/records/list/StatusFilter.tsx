@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ChipRow } from '@/components/ui/Chip';
+import type { DayStatus } from '@/lib/draft-queue/day-state';
+import { STATUSES } from '../statuses';
+
+export type Filter = DayStatus | 'all';
+
+/** What needs attention comes first, since the row scrolls. */
+const ORDER: DayStatus[] = ['notApplied', 'pending', 'ready', 'draft', 'missing', 'closed'];
+
+interface StatusFilterProps {
+  statuses: DayStatus[];
+  value: Filter;
+  onChange: (filter: Filter) => void;
+}
+
+export function StatusFilter({ statuses, value, onChange }: StatusFilterProps): ReactNode {
+  const choices = ORDER.flatMap((status) => {
+    const count = statuses.filter((other) => other === status).length;
+    return count > 0 || status === value ? [{ value: status, label: `${STATUSES[status].label} ${count}` }] : [];
+  });
+  return (
+    <ChipRow<Filter>
+      label="Status"
+      choices={[{ value: 'all', label: 'All' }, ...choices]}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

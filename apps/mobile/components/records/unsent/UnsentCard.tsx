@@ -1,0 +1,36 @@
+import { dayLabel } from '@insights/domain/date-labels';
+import type { Company } from '@insights/domain/schemas/companies';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useCompanies } from '@/hooks/useCompanies';
+import { isPending, type QueuedAction } from '@/lib/draft-queue/formats';
+import type { Ledger } from '../Comparison';
+import { STATUSES } from '../statuses';
+
+export const KIND_WORDS = { save: 'Saved', submit: 'Submitted', delete: 'Deleted' };
+
+/** The action's company, unless the user has lost it; `ledger` serves to show the figures either way. */
+export function useCompanyOf({ company: { id, currency } }: QueuedAction): { company?: Company; ledger: Ledger } {
+  const company = useCompanies().data?.items.find((candidate) => candidate.id === id);
+  return { company, ledger: company ?? { currency, categories: [], removedCategories: [], formerCategoryNames: [] } };
+}
+
+/** The frame around one day's unsent actions. */
+export function UnsentCard({ action, children }: { action: QueuedAction; children: ReactNode }): ReactNode {
+  const { company } = useCompanyOf(action);
+  return (
+    <Card testID={`unsent ${action.date}`} className="gap-3">
+      <View accessible className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text variant="strong">{dayLabel(action.date, 'weekdayFull')}</Text>
+          <Text variant="caption">{(company ?? action.company).name}</Text>
+        </View>
+        <Badge {...STATUSES[isPending(action) ? 'pending' : 'notApplied']} />
+      </View>
+      {children}
+    </Card>
+  );
+}

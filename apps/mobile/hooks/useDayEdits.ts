@@ -1,0 +1,95 @@
+import { withCurrentNames } from '@insights/domain/day-lines';
+import { sameFigures, type Figures } from '@insights/domain/figures';
+import type { Company } from '@insights/domain/schemas/companies';
+import { useQueryClient } from '@tanstack/react-query';
+import { copyOnShow, statusOf, type DayState } from '@/lib/draft-queue/day-state';
+import { dayKey, dayKeyOf, isPending, type Base, type DayCopy, type QueuedAction } from '@/lib/draft-queue/formats';
+import { changeSince } from '@/lib/record-api';
+import { cacheIfNewer } from '@/lib/record-cache';
+import { CLOSING_NEEDS_CONNECTION, closeFailureOf, useDayDecisions, type CloseFailure } from './useDayDecisions';
+import { useDrafts } from './useUnsent';
+
+export interface Edit {
+  figures: Figures;
+  /** The refused actions that it enters again. */
+  replaces: string[];
+}
+
+/** Each resolves with what went wrong, or with nothing once it is done. */
+export interface DayEdits {
+  save: (edit: Edit) => Promise<CloseFailure | undefined>;
+  submit: (edit: Edit) => Promise<CloseFailure | undefined>;
+  close: (edit: Edit) => Promise<CloseFailure | undefined>;
+  remove: () => Promise<CloseFailure | undefined>;
+}
+
+const DISK_REFUSED = {
+  problem: 'This phone could not store the day. Your figures are still here: free some space and try again.',
+};
+const NOT_UPLOADED = { problem: `${CLOSING_NEEDS_CONNECTION} The draft is on this phone, and will upload by itself.` };
+const NOT_APPLIED = { problem: 'Your figures were not applied, so the day was not closed.' };
+
+/** What the editor does with a day. `start` is the copy that the form is an edit of. */
+export function useDayEdits(company: Company, day: DayState, start: DayCopy): DayEdits {
+  const client = useQueryClient();
+  const { queue, uploader, typed } = useDrafts();
+  const decisions = useDayDecisions(company.id);
+  const key = dayKey(company.id, day.date);
+
+  const isChange = ({ figures }: Edit): boolean =>
+    start.figures === null || !sameFigures(figures, withCurrentNames(start.figures, company));
+  const hasPending = (): boolean => queue.actions.some((action) => isPending(action) && dayKeyOf(action) === key);
+
+  /** Gives the base for what follows, or nothing if the disk refused. */
+  async function enqueue(kinds: QueuedAction['kind'][], edit: Edit, base = start.base): Promise<Base | undefined> {
+    const next = await queue
+      .add({ kinds, company, date: day.date, figures: edit.figures, base })
+      .catch(() => undefined);
+    if (!next) return undefined;
+    // Should this fail, the refused copy stays on show and can be discarded by hand.
+    if (edit.replaces.length > 0) await queue.discard(edit.replaces).catch(() => undefined);
+    typed.drop(key);
+    void uploader.run();
+    return next;
+  }
+
+  const failureOf = (queued: Base | undefined): CloseFailure | undefined => (queued ? undefined : DISK_REFUSED);
+
+  async function saveAndClose(edit: Edit): Promise<CloseFailure | undefined> {
+    if (hasPending()) await uploader.run();
+    if (hasPending()) return NOT_UPLOADED;
+    let seen = queue.resolve(start.base);
+
+    if (isChange(edit) || seen.after !== null) {
+      // The save would win as the newer edit, and the day would close over figures that the owner never saw.
+      const change = await changeSince(company.id, day.date, seen.version);
+      if (change) {
+        cacheIfNewer(client, change.record);
+        return { problem: change.problem, changedTo: change.record };
+      }
+      const saved = await enqueue(['save'], edit);
+      if (!saved) return DISK_REFUSED;
+      await uploader.run();
+      seen = queue.resolve(saved);
+      if (seen.after !== null) return hasPending() ? NOT_UPLOADED : NOT_APPLIED;
+    }
+
+    await decisions.close({ date: day.date, version: seen.version });
+    await enqueue([], edit);
+    return undefined;
+  }
+
+  return {
+    save: (edit) => enqueue(isChange(edit) ? ['save'] : [], edit).then(failureOf),
+    submit(edit) {
+      if (isChange(edit)) return enqueue(['save', 'submit'], edit).then(failureOf);
+      const submitted = statusOf(day) === 'ready' || day.pending.at(-1)?.kind === 'submit';
+      return enqueue(submitted ? [] : ['submit'], edit).then(failureOf);
+    },
+    close: (edit) => saveAndClose(edit).catch(closeFailureOf),
+    async remove() {
+      const { figures, base } = start.figures ? start : copyOnShow(day);
+      return figures ? enqueue(['delete'], { figures, replaces: [] }, base).then(failureOf) : undefined;
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { Figures } from '@insights/domain/figures';
+import type { DecimalMark } from '@insights/domain/money-parse';
+import type { Company } from '@insights/domain/schemas/companies';
+import type { FormikProps } from 'formik';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { fitToCompany, formOf } from '@/lib/day-form';
+import { copyOnShow, type DayState } from '@/lib/draft-queue/day-state';
+import { dayKey, type DayCopy, type DayForm } from '@/lib/draft-queue/formats';
+import { deviceDecimalMark } from '@/lib/locale';
+import { useTypedStart } from './useDays';
+import { useDrafts } from './useUnsent';
+
+export type ChangeForm = (update: (values: DayForm) => DayForm) => void;
+
+export interface DayFormState {
+  formik: RefObject<FormikProps<DayForm> | null>;
+  values: DayForm;
+  mark: DecimalMark;
+  /** The day as it stands now. */
+  shown: DayCopy;
+  /** The day as it stood when typing began. */
+  start: DayCopy;
+  isTyped: boolean;
+  /** Every change goes through this, which also writes it to the disk. */
+  change: ChangeForm;
+  enterAgain: (figures: Figures, replaces: string[]) => void;
+  discard: () => void;
+  /** Makes what is typed an edit of the day as it stands now. */
+  acceptShown: () => void;
+}
+
+/** Binds a Formik form to one company's day. Untouched, it follows the day; once typed in, it keeps its own text. */
+export function useDayForm(company: Company, day: DayState): DayFormState {
+  const { typed } = useDrafts();
+  const key = dayKey(company.id, day.date);
+  const formik = useRef<FormikProps<DayForm>>(null);
+  const [mark] = useState(deviceDecimalMark);
+  const shown = useMemo(() => copyOnShow(day), [day]);
+  const typedStart = useTypedStart(company.id, day.date);
+  const start = typedStart ?? shown;
+  const untouched = useMemo(() => formOf(start.figures, company, mark), [start.figures, company, mark]);
+
+  const values = useMemo(() => {
+    const kept = typed.valuesOf(key);
+    return kept ? fitToCompany(kept, company) : untouched;
+  }, [typed, key, company, untouched]);
+  useEffect(() => void formik.current?.setValues(values), [values]);
+
+  const change = useCallback<ChangeForm>(
+    (update) => {
+      if (!formik.current) return;
+      const next = update(formik.current.values);
+      void formik.current.setValues(next);
+      if (JSON.stringify(next) === JSON.stringify(untouched)) typed.drop(key);
+      else typed.keep(key, next, start);
+    },
+    [typed, key, start, untouched],
+  );
+
+  return {
+    formik,
+    values,
+    mark,
+    shown,
+    start,
+    isTyped: typedStart !== undefined,
+    change,
+    enterAgain: (figures, replaces) => change(() => ({ ...formOf(figures, company, mark), replaces })),
+    discard: () => change(() => untouched),
+    acceptShown: () => typed.restart(key, shown),
+  };
+}

@@ -1,0 +1,96 @@
+import { dayLabel } from '@insights/domain/date-labels';
+import type { Figures } from '@insights/domain/figures';
+import type { Company } from '@insights/domain/schemas/companies';
+import type { DailyRecord } from '@insights/domain/schemas/records';
+import { onlineManager } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { figuresIn, firstUnreadable, hasNoAmounts, noteProblem } from '@/lib/day-form';
+import type { DayState } from '@/lib/draft-queue/day-state';
+import type { DayForm } from '@/lib/draft-queue/formats';
+import { buzz } from '@/lib/haptics';
+import { toast } from '@/lib/toast';
+import { useDayEdits } from './useDayEdits';
+import type { DayFormState } from './useDayForm';
+
+export type Intent = 'save' | 'submit' | 'close' | 'remove';
+
+const DONE: Record<Intent, string> = { save: 'saved', submit: 'submitted', close: 'closed', remove: 'deleted' };
+
+interface EditorActions {
+  /** What is under way. */
+  busy: Intent | null;
+  problem: string | undefined;
+  /** Set when a close met figures that the owner had not seen. */
+  change: { seen: Figures | null; now: DailyRecord } | undefined;
+  acceptChange: () => void;
+  press: (intent: Intent) => void;
+  /** Formik's `onSubmit`. */
+  carryOut: (values: DayForm) => Promise<void>;
+}
+
+interface EditorParts {
+  company: Company;
+  day: DayState;
+  form: DayFormState;
+  focus: (field: string) => void;
+  onDone: () => void;
+}
+
+/** Joins the editor's buttons to one form: checks it, does what was pressed, and says how that went. */
+export function useEditorActions({ company, day, form, focus, onDone }: EditorParts): EditorActions {
+  const edits = useDayEdits(company, day, form.start);
+  const pressed = useRef<Intent | null>(null);
+  const [busy, setBusy] = useState<Intent | null>(null);
+  const [problem, setProblem] = useState<string>();
+  const [change, setChange] = useState<EditorActions['change']>();
+
+  function problemIn(values: DayForm): string | undefined {
+    const field = firstUnreadable(values, form.mark) ?? (noteProblem(values.note) && 'note');
+    if (field) focus(field);
+    if (field) return 'Correct the marked field first.';
+    return form.start.figures === null && hasNoAmounts(values) ? 'Enter an amount, or choose No trading.' : undefined;
+  }
+
+  async function run(intent: Intent, values: DayForm): Promise<string | undefined> {
+    const fault = intent === 'remove' ? undefined : problemIn(values);
+    if (fault !== undefined) return fault;
+    // The others wait only for the disk, too briefly for a spinner.
+    if (intent === 'close') setBusy(intent);
+    const failure = await edits[intent]({ figures: figuresIn(values, form.mark), replaces: values.replaces });
+    if (failure?.changedTo) setChange({ seen: form.start.figures, now: failure.changedTo });
+    return failure?.problem;
+  }
+
+  async function carryOut(values: DayForm): Promise<void> {
+    const intent = pressed.current;
+    if (!intent) return;
+    const fault = await run(intent, values);
+    buzz(fault === undefined ? 'success' : 'error');
+    if (fault === undefined) {
+      onDone();
+      const later = onlineManager.isOnline() ? '' : ' on this phone. It uploads when you are back online.';
+      return toast.done(`${dayLabel(day.date, 'short')} ${DONE[intent]}${later}`);
+    }
+    pressed.current = null;
+    setBusy(null);
+    setProblem(fault);
+  }
+
+  return {
+    busy,
+    problem,
+    change,
+    acceptChange() {
+      form.acceptShown();
+      setChange(undefined);
+      setProblem(undefined);
+    },
+    press(intent) {
+      if (pressed.current) return;
+      pressed.current = intent;
+      setProblem(undefined);
+      void form.formik.current?.submitForm();
+    },
+    carryOut,
+  };
+}

@@ -1,0 +1,74 @@
+import { createStore } from 'zustand/vanilla';
+import { dayKeyOf, typedFormSchema, type DayCopy, type DayForm, type QueuedAction, type TypedForm } from './formats';
+import { Shelf, type Disk } from './shelf';
+
+interface TypedState {
+  loaded: boolean;
+  /** By day key. The text is not in here, so that a keystroke wakes no subscriber. */
+  starts: Readonly<Record<string, DayCopy>>;
+}
+
+// The text is still in memory, and Save tells the user of a disk that refuses.
+const ignore = (): void => undefined;
+
+/** One user's half-typed days, each bound to its company and date. */
+export class TypedForms {
+  readonly state = createStore<TypedState>(() => ({ loaded: false, starts: {} }));
+  private readonly shelf: Shelf<TypedForm>;
+  private readonly forms = new Map<string, TypedForm>();
+
+  constructor(disk: Disk, userId: string) {
+    this.shelf = new Shelf(disk, `typed/${userId}/`, typedFormSchema);
+  }
+
+  async load(): Promise<void> {
+    const stored = await this.shelf.read().catch(ignore);
+    for (const form of stored?.items ?? []) this.forms.set(form.id, form);
+    this.publish();
+  }
+
+  valuesOf(id: string): DayForm | undefined {
+    return this.forms.get(id)?.values;
+  }
+
+  /** `shown` counts only at the first keystroke: from then on the form is an edit of that copy. */
+  keep(id: string, values: DayForm, shown: DayCopy): void {
+    this.put({ format: 1, id, values, start: this.forms.get(id)?.start ?? shown });
+  }
+
+  /** Makes the form an edit of another copy, which its author has now seen. */
+  restart(id: string, start: DayCopy): void {
+    const form = this.forms.get(id);
+    if (form) this.put({ ...form, start });
+  }
+
+  /** A form that was begun on an unsent action goes on from the version that the action made. */
+  follow(applied: QueuedAction, version: number): void {
+    const form = this.forms.get(dayKeyOf(applied));
+    if (form?.start.base.after === applied.id) this.restart(form.id, { ...form.start, base: { version, after: null } });
+  }
+
+  drop(id: string): void {
+    if (!this.forms.delete(id)) return;
+    this.shelf.remove(id).catch(ignore);
+    this.publish();
+  }
+
+  async erase(): Promise<void> {
+    this.forms.clear();
+    this.publish();
+    await this.shelf.erase();
+  }
+
+  private put(form: TypedForm): void {
+    const sameStart = this.forms.get(form.id)?.start === form.start;
+    this.forms.set(form.id, form);
+    this.shelf.put(form).catch(ignore);
+    if (!sameStart) this.publish();
+  }
+
+  private publish(): void {
+    const starts = Object.fromEntries([...this.forms].map(([id, { start }]) => [id, start]));
+    this.state.setState({ loaded: true, starts });
+  }
+}
