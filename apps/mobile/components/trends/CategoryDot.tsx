@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { categoryColour } from '@/components/charts/strokes';
+
+/** Its ring keeps it clear of a chosen chip's fill. */
+export function CategoryDot({ slot }: { slot: number }): ReactNode {
+  return <View className="h-3 w-3 rounded-full border border-card" style={{ backgroundColor: categoryColour(slot) }} />;
+}

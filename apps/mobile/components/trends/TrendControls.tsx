@@ -1,0 +1,74 @@
+import { categoryLabel } from '@insights/domain/categories';
+import { rangeLabel } from '@insights/domain/date-labels';
+import { TREND_SPANS, type TrendCategory } from '@insights/domain/trend-series';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRow, type Choice } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Stepper } from '@/components/ui/Stepper';
+import type { Choose } from '@/hooks/useTrendChoice';
+import type { SteppedPeriod } from '@/hooks/useTrendPeriod';
+import type { TrendChoice } from '@/store/trend-choices';
+import { CategoryDot } from './CategoryDot';
+
+function categoryChoices(categories: readonly TrendCategory[]): Choice<number | null>[] {
+  return [
+    { value: null, label: 'All' },
+    ...categories.map(({ category, removed, slot }) => ({
+      value: slot,
+      label: categoryLabel(category, removed),
+      leading: <CategoryDot slot={slot} />,
+    })),
+  ];
+}
+
+interface TrendControlsProps {
+  stepped: SteppedPeriod;
+  choice: TrendChoice;
+  /** The category on show, which is none when the remembered one is gone. */
+  slot: number | null;
+  /** Whether a chart is under them, and so the switch between lines and bars applies. */
+  charted: boolean;
+  choose: Choose;
+}
+
+export function TrendControls({ stepped, choice, slot, charted, choose }: TrendControlsProps): ReactNode {
+  const categories = stepped.period?.categories ?? [];
+  return (
+    <View className="-my-2">
+      <View className="flex-row items-center">
+        <View role="radiogroup" aria-label="Range" className="flex-1 flex-row flex-wrap gap-x-1.5">
+          {TREND_SPANS.map((span) => (
+            <Chip
+              key={span}
+              label={`${span} days`}
+              chosen={span === choice.span}
+              onPress={() => {
+                stepped.backToToday();
+                choose({ span });
+              }}
+            />
+          ))}
+        </View>
+        {charted && (
+          <IconButton
+            bare
+            icon={choice.bars ? 'show-chart' : 'stacked-bar-chart'}
+            label={choice.bars ? 'Show lines' : 'Show stacked bars'}
+            className="-ml-2 -mr-2"
+            onPress={() => choose({ bars: !choice.bars })}
+          />
+        )}
+      </View>
+      {categories.length > 1 && (
+        <ChipRow
+          label="Category"
+          choices={categoryChoices(categories)}
+          value={slot}
+          onChange={(chosen) => choose({ slot: chosen })}
+        />
+      )}
+      <Stepper title={rangeLabel(stepped.range)} unit="period" onPrevious={stepped.stepBack} onNext={stepped.stepOn} />
+    </View>
+  );
+}
