@@ -4,7 +4,8 @@ import { problemOf } from './api-error';
 
 function show(message: string, type: 'success' | 'danger'): void {
   Toast.hideAll();
-  Toast.show(message, { type });
+  // Shown in the same frame, the new toast would bring the hidden ones back.
+  requestAnimationFrame(() => Toast.show(message, { type }));
   AccessibilityInfo.announceForAccessibility(message);
 }
 
