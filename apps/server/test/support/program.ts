@@ -63,31 +63,31 @@ export async function runToEnd(args: string[], settings: Environment, launcher?:
   return { code: await program.exited, output: program.output };
 }
 
+/** `inbox` gives all the messages so far, as text. */
+export async function codeSentBy(ask: () => Promise<unknown>, inbox: () => string) {
+  const seen = inbox().length;
+  await ask();
+  return eventually(() => /(\d{6}) is your/.exec(inbox().slice(seen))?.[1]);
+}
+
 /** `insights serve` on a free port. Unless mail or texts are set, codes are read from its terminal. */
 export async function serveProgram(
   settings: Environment,
   { args = ['--print-codes'], launcher = [] as string[] } = {},
 ) {
   const program = launch(['serve', ...args], settings, launcher);
-  const url = await eventually(() => {
+  const url = await eventually(async () => {
     const address = /running at (\S+)\n/.exec(program.output)?.[1];
-    if (!address && !program.running) throw new Error(`The server did not start: ${program.output}`);
+    if (!address && !program.running) throw new Error(`Ended by ${await program.exited} at start: ${program.output}`);
     return address;
   });
   const client = (token?: string) => clientFor(url, token);
 
-  async function requestCode(contact: string, inbox = () => program.output) {
-    const seen = inbox().length;
-    await client().ok('POST', '/auth/code', { contact });
-    return eventually(() => /(\d{6}) is your/.exec(inbox().slice(seen))?.[1]);
-  }
-
-  /** `inbox` gives all the messages so far, as text. */
-  async function signIn(contact: string, inbox?: () => string) {
-    const code = await requestCode(contact, inbox);
+  async function signIn(contact: string, inbox = () => program.output) {
+    const code = await codeSentBy(() => client().ok('POST', '/auth/code', { contact }), inbox);
     const { token, user } = await client().ok('POST', '/auth/verify', { contact, code });
     return { ...client(token), token: token as string, user };
   }
 
-  return Object.assign(program, { url, client, requestCode, signIn });
+  return Object.assign(program, { url, client, signIn });
 }
