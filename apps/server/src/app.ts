@@ -56,7 +56,8 @@ function addCommonHeaders(app: Api, { now }: Services): void {
       'x-content-type-options': 'nosniff',
     });
     // HTTP clients label even an empty body, and Fastify would refuse it as unreadable.
-    if (headers['content-length'] === '0') delete headers['content-type'];
+    const isEmpty = (headers['content-length'] ?? '0') === '0' && !headers['transfer-encoding'];
+    if (isEmpty) delete headers['content-type'];
     done();
   });
 }
@@ -67,6 +68,7 @@ export async function buildApp(services: Services, options: HttpOptions): Promis
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 2 * MINUTE_MS,
     trustProxy: options.trustedProxies?.length ? options.trustedProxies : false,
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);

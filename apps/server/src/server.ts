@@ -10,6 +10,7 @@ import type { Services } from './services';
 import { MINUTE_MS } from './time';
 
 const SHUTDOWN_GRACE_MS = 10_000;
+const IDLE_SWEEP_MS = 100;
 
 export interface ServerOptions extends HttpOptions {
   database: DatabaseLocation;
@@ -44,6 +45,15 @@ async function listen(app: Api, host: string, port: number): Promise<string> {
   return `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
 }
 
+/** A kept-alive connection would hold the server open after its last reply, so each is closed as it falls idle. */
+async function drain(app: Api): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { senders, publicUrl, now = () => Date.now(), log = console.error } = options;
   const db = await openDatabase(options.database);
@@ -69,9 +79,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     },
     async close() {
       clearInterval(schedule);
-      const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-      await Promise.all([app.close(), jobs.stop(), courier.stop()]);
-      clearTimeout(impatience);
+      await Promise.all([drain(app), jobs.stop(), courier.stop()]);
       await db.destroy();
     },
   };

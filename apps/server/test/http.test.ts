@@ -81,6 +81,7 @@ test('a body that is unreadable or too large is refused, and an empty one is not
   expect(await put(sales(1, { note: 'x'.repeat(140_000) }))).toBe('413 too_large');
   await owner.ok('PUT', R, sales(1));
   expect(await owner.status('POST', `${R}/submit`, '', JSON_TYPE)).toBe(200);
+  expect(await owner.status('DELETE', R, undefined, JSON_TYPE)).toBe(204);
 });
 
 test('requests are limited by token, and by address for anyone without a valid one', async () => {

@@ -1,11 +1,12 @@
 import { statSync, writeFileSync } from 'node:fs';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { SCHEMA_VERSION } from '../src/database/migrate';
 import { openDatabase } from '../src/database/open';
 import { SetupError } from '../src/errors';
 import { createServer } from '../src/server';
 import { readSettings } from '../src/settings';
+import { clientFor } from './support/client';
 import { ENGINES } from './support/databases';
 import { addCompany, freshDatabase, outcome, sales, startServer } from './support/scenario';
 
@@ -84,6 +85,24 @@ test('a busy port stops the server with one line', async () => {
   });
   onTestFinished(server.close);
   await expect(server.listen('127.0.0.1', Number(port))).rejects.toThrow(`Port ${port} is already in use.`);
+});
+
+test('a request in hand is answered before the server stops', async () => {
+  let closing: Promise<void> | undefined;
+  const server = await createServer({
+    database: { file: ':memory:' },
+    senders: { printed: false, mail: async () => undefined },
+    rateLimitPerMinute: 0,
+    extend: (app) =>
+      app.addHook('preHandler', async () => {
+        closing = server.close();
+        await vi.waitUntil(() => !app.server.listening, { timeout: 30_000 });
+      }),
+  });
+  const nobody = clientFor(await server.listen('127.0.0.1', 0));
+  expect(await nobody.status('POST', '/auth/code', { contact: 'owner@example.com' })).toBe(200);
+  await closing;
+  await expect(nobody.send('GET', '/health')).rejects.toThrow();
 });
 
 test('a full database is a clear 503 for writes, while reads go on and nothing is lost', async () => {
