@@ -2,7 +2,7 @@ import { roleAllows, type Ability, type Role } from '@insights/domain/roles';
 import { prepared, type Arg } from '../database/prepared';
 import type { CompanyRow, Db } from '../database/tables';
 import { inTransaction, type Write } from '../database/write';
-import { noPermission } from '../errors';
+import { noPermission, overtaken } from '../errors';
 import type { Services } from '../services';
 
 export interface Actor {
@@ -49,7 +49,9 @@ export async function lockOwnCompanies(trx: Db, ownerId: string, ids: readonly s
   const owned = await trx.selectFrom('companies').select('id').where('ownerId', '=', ownerId).execute();
   const ownedIds = new Set(owned.map(({ id }) => id));
   if (!ids.every((id) => ownedIds.has(id))) throw noPermission();
-  return lockCompanies(trx, ids);
+  const companies = await lockCompanies(trx, ids);
+  if (companies.length < new Set(ids).size) throw overtaken();
+  return companies;
 }
 
 /** Runs `work` as the company's only writer. The role is checked again under the lock, so a revoke is never outrun. */
