@@ -13,7 +13,7 @@ import { cacheIfNewer, monthKey, reviewKey } from '@/lib/record-cache';
 export type RecordsQuery = UseQueryResult<DailyRecord[]>;
 export type Freshness = Pick<UseQueryOptions<DailyRecord[]>, 'refetchOnMount' | 'subscribed'>;
 
-function monthQuery(companyId: string, month: Month): UseQueryOptions<DailyRecord[]> {
+export function monthQuery(companyId: string, month: Month): UseQueryOptions<DailyRecord[]> {
   const request = { path: companyPath(companyId, '/records'), params: { month } };
   return { queryKey: monthKey(companyId, month), queryFn: async () => (await ask(recordListSchema, request)).items };
 }
