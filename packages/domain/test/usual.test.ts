@@ -52,7 +52,11 @@ describe('the usual for a weekday', () => {
 });
 
 describe("a field's norm", () => {
-  const normFor = (amounts: number[]) => normOf(amountLine('tax'), amounts.map((tax) => day(FRIDAY, 1, { tax })));
+  const normFor = (amounts: number[]) =>
+    normOf(
+      amountLine('tax'),
+      amounts.map((tax) => day(FRIDAY, 1, { tax })),
+    );
 
   test('counts only the days that used the field', () => {
     expect(normFor([0, 0, 0, 0, 90, 100, 120])).toEqual({ typical: 100, highest: 120 });

@@ -4,7 +4,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { figuresIn, firstUnreadable, formOf } from '@/lib/day-form';
 
-const company = { categories: ['Retail', 'constructor', 'a.b[0]'], removedCategories: ['Old'], formerCategoryNames: [] };
+const company = {
+  categories: ['Retail', 'constructor', 'a.b[0]'],
+  removedCategories: ['Old'],
+  formerCategoryNames: [],
+};
 const amount = fc.oneof(fc.constant(0), fc.integer({ min: 0, max: MAX_AMOUNT }));
 const figures = fc.record({
   salesByCategory: fc.dictionary(fc.constantFrom(...company.categories, 'Old'), amount),

@@ -44,7 +44,8 @@ export async function openShop() {
     const { status, body } = await owner.send('GET', company.dayPath(date));
     return status === 404 ? undefined : recordSchema.parse(body);
   }
-  const historyOf = async (date: string): Promise<any[]> => (await owner.ok('GET', `${company.dayPath(date)}/history`)).items;
+  const historyOf = async (date: string): Promise<any[]> =>
+    (await owner.ok('GET', `${company.dayPath(date)}/history`)).items;
   const passMinutes = (count: number) => server.setNow(new Date(server.services.now() + count * 60_000).toISOString());
 
   return { server, owner, company, clerk: await company.addMember('entry'), recordOf, historyOf, passMinutes };

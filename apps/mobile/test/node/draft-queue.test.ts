@@ -66,7 +66,13 @@ describe('the disk', () => {
 
 describe("a phone's own actions on one day", () => {
   test('apply in order, even when its clock goes back between them', async () => {
-    for (const [kinds, rupees] of [[['save'], 1], [['save', 'submit'], 2], [['delete']], [['save'], 3], [['save'], 4]] as const) {
+    for (const [kinds, rupees] of [
+      [['save'], 1],
+      [['save', 'submit'], 2],
+      [['delete']],
+      [['save'], 3],
+      [['save'], 4],
+    ] as const) {
       await phone.act(DAY, [...kinds], rupees);
       phone.clockErrorMs -= 3_600_000;
     }
@@ -138,7 +144,10 @@ test.each(['first', 'second'])('the later of two offline edits wins when it uplo
   for (const device of turn === 'first' ? [later, phone] : [phone, later]) await device.upload();
 
   expect(await salesOn()).toBe(200);
-  const kept = turn === 'first' ? rupeesIn(phone.refused[0]!.figures) : (await shop.historyOf(DAY))[0].after.salesByCategory.Retail;
+  const kept =
+    turn === 'first'
+      ? rupeesIn(phone.refused[0]!.figures)
+      : (await shop.historyOf(DAY))[0].after.salesByCategory.Retail;
   expect(kept).toBe(100);
 });
 

@@ -18,7 +18,9 @@ async function open(disk = new MemoryDisk(), stored: object = formatOne) {
 
 test('a queue and a typed form in format 1 open whole', async () => {
   const { queue, typed } = await open();
-  expect(queue.actions.map(({ kind, date, figures, refusal }) => [kind, date, rupeesIn(figures), refusal?.code])).toEqual([
+  expect(
+    queue.actions.map(({ kind, date, figures, refusal }) => [kind, date, rupeesIn(figures), refusal?.code]),
+  ).toEqual([
     ['save', '2026-05-03', 300.5, 'record_closed'],
     ['save', '2026-05-04', 400, undefined],
     ['submit', '2026-05-04', 400, undefined],

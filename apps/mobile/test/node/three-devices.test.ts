@@ -116,7 +116,9 @@ test.each([1, 2, 3, 4, 5, 6])('three devices converge and lose nothing (seed %i)
 
       // Every save is in exactly one place, once: the history, which ends in the record, or Not applied.
       const history = await shop.historyOf(date);
-      const applied = history.filter(({ action }) => action === 'saved').map(({ after }) => after.salesByCategory.Retail);
+      const applied = history
+        .filter(({ action }) => action === 'saved')
+        .map(({ after }) => after.salesByCategory.Retail);
       const parked = refused.filter((action) => action.kind === 'save' && action.date === date);
       const found = [...applied, ...parked.map(({ figures }) => rupeesIn(figures))].sort((a, b) => a - b);
       expect(found).toEqual(simulation.saves.filter((save) => save.date === date).map(({ rupees }) => rupees));
@@ -126,10 +128,14 @@ test.each([1, 2, 3, 4, 5, 6])('three devices converge and lose nothing (seed %i)
       // Nobody submitted or deleted figures other than those that they had on show.
       for (const entry of history.filter(({ action }) => action === 'submitted' || action === 'deleted')) {
         const author = devices.find(({ user }) => user.user.id === entry.by)!;
-        expect(author.actedOn).toContain(`${entry.action === 'deleted' ? 'delete' : 'submit'} ${entry.before.salesByCategory.Retail}`);
+        expect(author.actedOn).toContain(
+          `${entry.action === 'deleted' ? 'delete' : 'submit'} ${entry.before.salesByCategory.Retail}`,
+        );
       }
     }
-    expect(Math.min(refused.length, simulation.lostReplies), 'the run met conflicts and lost replies').toBeGreaterThan(0);
+    expect(Math.min(refused.length, simulation.lostReplies), 'the run met conflicts and lost replies').toBeGreaterThan(
+      0,
+    );
   } finally {
     await shop.server.close();
   }
