@@ -23,7 +23,7 @@ export function createQueryClient(): QueryClient {
         staleTime: FRESH_FOR_MS,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }
