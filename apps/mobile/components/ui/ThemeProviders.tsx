@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { useColours, useIsDark } from '@/hooks/useColours';
@@ -10,14 +10,17 @@ const TOAST_OFFSET = 148;
 /** Hands the tokens to the libraries that classes do not reach. */
 export function ThemeProviders({ children }: { children: ReactNode }): ReactNode {
   const colours = useColours();
-  const base = useIsDark() ? MD3DarkTheme : MD3LightTheme;
+  const dark = useIsDark();
+  // Importing one of Paper's themes by name would bundle the whole library.
+  const base = useTheme();
   const { bottom } = useSafeAreaInsets();
   const theme = useMemo(
     () => ({
       ...base,
+      dark,
       colors: { ...base.colors, primary: colours.brand, surface: colours.card, surfaceVariant: colours.line },
     }),
-    [base, colours],
+    [base, dark, colours],
   );
   return (
     <ThemeProvider theme={theme}>
