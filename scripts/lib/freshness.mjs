@@ -35,9 +35,8 @@ function filesIn(source) {
  * @param {string} output
  */
 function fingerprint(sources, output) {
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   const madeAt = fs.statSync(output, { throwIfNoEntry: false })?.mtimeMs;
-  const hash = createHash('sha256').update(JSON.stringify([settings.sort(), madeAt]));
+  const hash = createHash('sha256').update(String(madeAt));
   for (const file of sources.flatMap((source) => filesIn(path.join(ROOT, source)))) {
     hash.update(file).update(fs.readFileSync(file));
   }

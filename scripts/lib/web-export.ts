@@ -19,7 +19,9 @@ async function compress(file: string): Promise<void> {
 
 /** Builds an Expo app for the web, with compressed copies for the server to send as they are. */
 export async function exportForWeb(appDir: string, outDir: string): Promise<void> {
-  await expo(['export', '--platform', 'web', '--output-dir', outDir], { cwd: appDir });
+  // The web app talks to the server that serves it, whatever address is set for phones.
+  const env = { EXPO_PUBLIC_SERVER_URL: '' };
+  await expo(['export', '--platform', 'web', '--output-dir', outDir], { cwd: appDir, env });
   const files = await fs.readdir(outDir, { recursive: true });
   await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(path.join(outDir, file))));
 }
