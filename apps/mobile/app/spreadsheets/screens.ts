@@ -1,8 +1,8 @@
 import { needs, SHEET } from '../screen-options';
-
-const Unbuilt = (): null => null;
+import { ExportScreen } from './ExportScreen';
+import { ImportScreen } from './ImportScreen';
 
 export const spreadsheetScreens = {
-  Import: { screen: Unbuilt, linking: 'app/import', options: SHEET, layout: needs('importRecords') },
-  Export: { screen: Unbuilt, linking: 'app/export', options: SHEET, layout: needs('exportRecords') },
+  Import: { screen: ImportScreen, linking: 'app/import', options: SHEET, layout: needs('importRecords') },
+  Export: { screen: ExportScreen, linking: 'app/export', options: SHEET, layout: needs('exportRecords') },
 };

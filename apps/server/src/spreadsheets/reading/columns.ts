@@ -75,9 +75,10 @@ function assign(columns: Column[], meaning: ColumnMeaning, find: (open: Column[]
 function findSaleColumns(columns: Column[], match: HeadingMatcher): void {
   const named = (meaning: ColumnMeaning, open: Column[]): Column | undefined =>
     open.find((column) => column.match.exact === meaning) ?? open.find((column) => column.match.builtIn === meaning);
-  const holdsCategories = ({ values }: Column): boolean =>
-    values.filter((cell) => match(String(cell)).category).length > values.length / 2;
-  if (!assign(columns, 'category', (open) => open.find(holdsCategories) ?? named('category', open))) return;
+  const categoriesIn = ({ values }: Column): number => values.filter((cell) => match(String(cell)).category).length;
+  const richest = (open: Column[]): Column | undefined =>
+    best(open.filter(categoriesIn), (column) => [categoriesIn(column)]);
+  if (!assign(columns, 'category', (open) => richest(open) ?? named('category', open))) return;
   assign(columns, 'amount', (open) => named('amount', open));
   // Beside a single sale these describe the sale: its GST, its remark, whether it is paid. They are not the day's.
   for (const column of columns)

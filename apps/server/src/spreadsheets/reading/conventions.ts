@@ -1,3 +1,4 @@
+import { countDays, type Day } from '@insights/domain/calendar';
 import { dayLabel } from '@insights/domain/date-labels';
 import type { DecimalMark } from '@insights/domain/money-parse';
 import type { ImportQuery } from '@insights/domain/schemas/spreadsheets';
@@ -23,6 +24,30 @@ export function settleDateOrder(
   const readings = Object.values(unclear.date).map((day) => dayLabel(day ?? ''));
   findings.ask('dateOrder', unclear.number, `Is ${quoted(cellOf(unclear, layout.date))} ${readings.join(' or ')}?`);
   return answer;
+}
+
+function spreadOf(days: Day[]): number {
+  const sorted = days.toSorted();
+  return countDays({ from: sorted[0] ?? '', to: sorted.at(-1) ?? '' });
+}
+
+/**
+ * Excel set to the other order turns a typed 11/04 into 4 November, and leaves 13/04 as text. The signs are that no
+ * date cell is past the 12th, and that all the dates lie closer together once those cells are swapped back.
+ */
+export function checkForSwappedDates(entries: Entry[], layout: Layout, order: DateOrder, findings: Findings): void {
+  const typed = entries.flatMap(({ date }) => (date.dmy && date.mdy ? [] : (date[order] ?? [])));
+  const cells = entries.filter((entry) => /^\d{4}-\d\d-\d\d$/.test(String(cellOf(entry, layout.date))));
+  const days = cells.flatMap(({ date }) => date[order] ?? []);
+  if (typed.length === 0 || days.some((day) => day.slice(8) > '12')) return;
+
+  const swapped = days.map((day) => `${day.slice(0, 4)}-${day.slice(8)}-${day.slice(5, 7)}`);
+  if (spreadOf([...typed, ...swapped]) >= spreadOf([...typed, ...days])) return;
+  const first = days.findIndex((day, place) => day !== swapped[place]);
+  findings.problem(
+    cells[first]?.number ?? 1,
+    `This date is ${dayLabel(days[first] ?? '')}, while other dates are plain text. Excel seems to have swapped day and month in some. Correct the date column.`,
+  );
 }
 
 type MarkSurvey = Partial<Record<MarkEvidence, { count: number; row: number; cell: Cell }>>;

@@ -5,7 +5,7 @@ import { MAX_ROWS, MAX_TITLE_ROWS, tooManyRows, unreadable } from '../limits';
 import { best, type Row, type Sheet } from './cells';
 import { isSpeltDate } from './dates';
 
-const EXCEL_ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
+const EXCEL_ENCODINGS = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
 // These are too easily mistaken for each other to be read. Naming them keeps them from passing as cp1252.
 const OTHER_CODE_PAGES = ['cp1251', 'cp1256', 'cp932', 'cp949', 'gb18030'];
 const SEPARATORS = ['\t', ';', ',', '|'];

@@ -12,7 +12,7 @@ import { invalid } from '../../errors';
 import { unreadable } from '../limits';
 import { excerpt, isBlankRow, type Sheet } from './cells';
 import { columnProblems, columnsOf, findDateColumn, understandColumns, type Column } from './columns';
-import { settleDateOrder, settleDecimalMark } from './conventions';
+import { checkForSwappedDates, settleDateOrder, settleDecimalMark } from './conventions';
 import { readDays, sumsColumns, type ImportedDay } from './days';
 import { layoutOf, sortRows, undatedProblem, type Layout } from './entries';
 import { Findings, type FindingsReport } from './findings';
@@ -31,6 +31,8 @@ export interface ImportingCompany extends CategoryNames {
 
 export type FileReading = FindingsReport &
   Pick<ImportReport, 'sheets' | 'sheet' | 'columns' | 'labels' | 'newCategories'> & { days: ImportedDay[] };
+
+type RowsRead = Pick<FileReading, 'labels' | 'newCategories' | 'days'>;
 
 interface Reader {
   company: ImportingCompany;
@@ -80,6 +82,7 @@ function readRows(sheet: Sheet, table: Table, columns: Column[], layout: Layout,
   const decimalMark = settleDecimalMark(entries, layout, { ...query, currency: company.currency }, findings);
   if (!dateOrder || !decimalMark) return { labels: labels.all, newCategories, days: [] };
 
+  checkForSwappedDates(entries, layout, dateOrder, findings);
   const rules = { layout, labels, dateOrder, decimalMark, today: company.today, guardedText: !sheet.name, findings };
   for (const row of undated) {
     if (row === table.body.at(-1) && sumsColumns(row, entries, rules)) findings.leaveOut(row.number);
@@ -87,8 +90,6 @@ function readRows(sheet: Sheet, table: Table, columns: Column[], layout: Layout,
   }
   return { labels: labels.all, newCategories, days: readDays(entries, rules) };
 }
-
-type RowsRead = Pick<FileReading, 'labels' | 'newCategories' | 'days'>;
 
 /** Everything that can be known of an import without the database. */
 export async function readFile(file: Buffer, company: ImportingCompany, query: ImportQuery): Promise<FileReading> {

@@ -6,9 +6,16 @@ import type { FileColumn } from './record-table';
 const NARROWEST_COLUMN = 14;
 const TEXT_COLUMN = 22;
 
-/** A workbook spells a character as _x000D_. XML would lose the return, and typed text of that form would change. */
+/** Characters that XML would lose, and an underscore that would read as the start of a spelling such as _x000D_. */
+const NEEDS_SPELLING = /[\r\uFFFD-\uFFFF]|_(?=x[\da-f]{4})/gi;
+
+function spellCharacter(character: string): string {
+  return `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+}
+
 function spellText(text: string): string {
-  return text.replace(/_(?=x[\da-f]{4})/gi, '_x005F_').replaceAll('\r', '_x000D_');
+  // The writer looks texts up in a plain object, so "constructor" as it stands would corrupt the file.
+  return text.replace(text in Object.prototype ? /^./ : NEEDS_SPELLING, spellCharacter);
 }
 
 function cellOf(record: DailyRecord, column: FileColumn): Cell {
