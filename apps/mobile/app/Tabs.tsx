@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { TabBar } from '@/components/tabs/TabBar';
+import { TabScope } from '@/components/tabs/TabScope';
 import { useCan } from '@/hooks/useActiveCompany';
 import { BalanceSheetScreen } from './balance/BalanceSheetScreen';
 import { DashboardScreen } from './dashboard/DashboardScreen';
@@ -16,6 +17,7 @@ function useReadsReports(): boolean {
 
 export const Tabs = createBottomTabNavigator({
   screenOptions,
+  screenLayout: ({ children }): ReactNode => <TabScope>{children}</TabScope>,
   tabBar: (props): ReactNode => <TabBar {...props} />,
   screens: {
     Dashboard: { screen: DashboardScreen, linking: '' },
