@@ -1,5 +1,5 @@
 import os from 'node:os';
-import { expo } from './lib/commands.mjs';
+import { expo, stopWithNpm } from './lib/commands.mjs';
 import { buildIfStale } from './lib/freshness.mjs';
 import { installIfNeeded } from './lib/install.mjs';
 import { serve } from './lib/serve.mjs';
@@ -23,6 +23,7 @@ if (!host) {
 const port = process.env.PORT || '4000';
 const args = process.argv.slice(2);
 
+stopWithNpm();
 await installIfNeeded();
 await buildIfStale();
 Object.assign(process.env, { HOST: chosenHost || host, PORT: port });

@@ -67,3 +67,17 @@ export function tool(name, args, options) {
 export function expo(args, { cwd = APP_DIR, env } = {}) {
   return tool('expo', args, { cwd, env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } });
 }
+
+/**
+ * npm passes a signal only to the shell that it started, and Debian's shell then ends and leaves this process behind.
+ * So losing that parent counts as being told to stop.
+ */
+export function stopWithNpm() {
+  if (!process.env.npm_lifecycle_event) return;
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100).unref();
+}

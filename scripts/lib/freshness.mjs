@@ -6,18 +6,14 @@ import { DIST_DIR, npm, ROOT } from './commands.mjs';
 const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'android', 'ios', '.expo', 'tsconfig.tsbuildinfo']);
 const SHARED_SOURCES = ['package-lock.json', 'tsconfig.base.json', 'packages', 'scripts'];
 
-const BUILDS = [
-  {
-    script: 'build:programs',
-    sources: [...SHARED_SOURCES, 'apps/server', 'apps/connector'],
-    output: 'insights.js',
-  },
-  {
-    script: 'build:web',
-    sources: [...SHARED_SOURCES, 'apps/mobile'],
-    output: 'web/index.html',
-  },
-];
+const STAMPS_DIR = path.join(ROOT, 'node_modules', '.cache', 'insights');
+
+const PARTS = {
+  programs: { sources: [...SHARED_SOURCES, 'apps/server', 'apps/connector'], output: 'insights.js' },
+  web: { sources: [...SHARED_SOURCES, 'apps/mobile'], output: 'web/index.html' },
+};
+
+/** @typedef {keyof typeof PARTS} Part */
 
 /**
  * @param {string} source
@@ -29,28 +25,38 @@ function filesIn(source) {
   return names.sort().flatMap((name) => filesIn(path.join(source, name)));
 }
 
-/**
- * Changes when a source does, and when its output is made by any other command.
- * @param {string[]} sources
- * @param {string} output
- */
-function fingerprint(sources, output) {
-  const madeAt = fs.statSync(output, { throwIfNoEntry: false })?.mtimeMs;
-  const hash = createHash('sha256').update(String(madeAt));
-  for (const file of sources.flatMap((source) => filesIn(path.join(ROOT, source)))) {
+/** @param {Part} part */
+function fingerprintOf(part) {
+  const hash = createHash('sha256');
+  for (const file of PARTS[part].sources.flatMap((source) => filesIn(path.join(ROOT, source)))) {
     hash.update(file).update(fs.readFileSync(file));
   }
   return hash.digest('hex');
 }
 
+/** @param {Part} part */
+function isFresh(part) {
+  const stamp = path.join(STAMPS_DIR, part);
+  const isBuilt = fs.existsSync(stamp) && fs.existsSync(path.join(DIST_DIR, PARTS[part].output));
+  return isBuilt && fs.readFileSync(stamp, 'utf8') === fingerprintOf(part);
+}
+
+/**
+ * Runs a part's build, and notes which sources it was made from once it has succeeded.
+ * @param {Part} part
+ * @param {() => Promise<void>} build
+ */
+export async function recordBuild(part, build) {
+  const stamp = path.join(STAMPS_DIR, part);
+  const fingerprint = fingerprintOf(part);
+  fs.rmSync(stamp, { force: true });
+  await build();
+  fs.mkdirSync(STAMPS_DIR, { recursive: true });
+  fs.writeFileSync(stamp, fingerprint);
+}
+
 /** Builds those parts whose sources have changed. */
 export async function buildIfStale() {
-  for (const { script, sources, output } of BUILDS) {
-    const stamp = path.join(ROOT, 'node_modules', '.cache', 'insights', `${path.basename(output)}.stamp`);
-    const current = () => fingerprint(sources, path.join(DIST_DIR, output));
-    if (fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === current()) continue;
-    await npm(['run', script]);
-    fs.mkdirSync(path.dirname(stamp), { recursive: true });
-    fs.writeFileSync(stamp, current());
-  }
+  if (!isFresh('programs')) await npm(['run', 'build:programs']);
+  if (!isFresh('web')) await npm(['run', 'build:web']);
 }
