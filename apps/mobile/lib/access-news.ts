@@ -49,7 +49,7 @@ const TITLES: Record<NewsKind, (companies: string, access: KnownAccess) => strin
 /** Companies with the same news share one item. */
 export function newsItems(known: KnownAccess[]): NewsItem[] {
   const groups = new Map<string, { kind: NewsKind; first: KnownAccess; all: KnownAccess[] }>();
-  for (const access of known) {
+  for (const access of [...known].sort((a, b) => a.name.localeCompare(b.name))) {
     if (!access.news) continue;
     const key = TITLES[access.news]('', access);
     const group = groups.get(key) ?? { kind: access.news, first: access, all: [] };

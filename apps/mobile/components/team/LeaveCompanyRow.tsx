@@ -12,7 +12,7 @@ import { ChangeDialog } from './ChangeDialog';
 export function LeaveCompanyRow({ company }: { company: Company }): ReactNode {
   const [asking, setAsking] = useState(false);
   const leave = useLeaveCompany();
-  const unsent = useUnsentCount();
+  const unsent = useUnsentCount(company.id);
   return (
     <>
       <LinkRow

@@ -41,9 +41,9 @@ export function TeamList({ rows, companies, within, header, footer, onRefresh }:
         tabIndex={0}
         data={rows}
         renderItem={renderRow}
-        initialNumToRender={8}
-        maxToRenderPerBatch={3}
-        windowSize={7}
+        initialNumToRender={7}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerClassName={BODY_SPACING}
