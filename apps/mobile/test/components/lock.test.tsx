@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { coldStart, installFor, leaveFor, openApp, press, restart, seedOwner, typePin } from '../support/app';
 import { phone } from '../support/phone';
 
@@ -31,6 +31,22 @@ describe('biometrics', () => {
     expect(screen.getByText('Unlock to see your figures')).toBeOnTheScreen();
     expect(dashboardTab()).toBeNull();
     await typePin();
+    await seeDashboard();
+  });
+
+  test('the switch under More turns on only after a check has passed', async () => {
+    phone.biometrics = 'fails';
+    const { owner, company } = await seedOwner();
+    await openApp(owner, { company, route: 'Home', params: { screen: 'More' } });
+    await screen.findByText('Your PIN always works too');
+    const toggle = () => screen.getByLabelText('Face or fingerprint unlock');
+    await fireEventAsync(toggle(), 'valueChange', true);
+    expect(phone.biometricChecks).toBe(1);
+    expect(phone.keychain.get('lock')).toContain('"biometricEnabled":false');
+
+    phone.biometrics = 'passes';
+    await fireEventAsync(toggle(), 'valueChange', true);
+    await restart();
     await seeDashboard();
   });
 

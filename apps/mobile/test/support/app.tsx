@@ -9,6 +9,7 @@ import { Root } from '@/app/Root';
 import { navigationRef } from '@/lib/navigation';
 import { setActiveCompany, useDevice } from '@/store/device';
 import { setPin, useLock } from '@/store/lock';
+import { usePushPermission } from '@/store/push-permission';
 import { startSession, useSession } from '@/store/session';
 import { seedCompany } from '../../../../e2e/support/company';
 import type { SignedIn } from '../../../server/test/support/stand-in';
@@ -17,13 +18,14 @@ import { server } from './server';
 
 export const PIN = '1234';
 
-function forgetSignIn() {
+function forgetWhatWasInMemory() {
+  usePushPermission.setState(null, true);
   useSession.setState({ session: null, endedBecause: null, tokenToRevoke: null });
   useLock.setState({ lock: null, unlocked: false });
 }
 
 beforeEach(async () => {
-  forgetSignIn();
+  forgetWhatWasInMemory();
   useDevice.setState({ activeCompanyId: null, figuresHidden: false, clockOffsetMs: 0 });
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
@@ -60,7 +62,7 @@ export function installFor({ token, user }: SignedIn, { company, biometricEnable
 /** Starts the whole app with only what the keychain holds, so at the lock screen. */
 export async function coldStart() {
   const kept = new Map(phone.keychain);
-  forgetSignIn();
+  forgetWhatWasInMemory();
   phone.keychain = kept;
   await Promise.all([useSession.persist.rehydrate(), useLock.persist.rehydrate()]);
   render(<Root />);
@@ -97,4 +99,11 @@ export function leaveFor(minutes: number) {
   setAppState('background');
   server.setNow(new Date(server.services.now() + minutes * 60_000).toISOString());
   setAppState('active');
+}
+
+export async function signOut() {
+  await goTo('Home', { screen: 'More' });
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  fireEvent.press(screen.getAllByRole('button', { name: /^Sign out/ }).at(-1)!);
 }

@@ -1,13 +1,13 @@
 import axios from 'axios';
-import type { StandIn, StandInOptions } from '../../../server/test/support/stand-in';
+import type { StandIn } from '../../../server/test/support/stand-in';
 
-declare const startStandIn: (options?: StandInOptions) => Promise<StandIn>;
+declare const startStandIn: () => Promise<StandIn>;
 
 /** The real server, fresh for each test, on 10 May 2026 at noon in India. */
 export let server: StandIn;
 
-export async function startServer(options?: StandInOptions) {
-  server = await startStandIn(options);
+export async function startServer() {
+  server = await startStandIn();
 }
 
 // The app reads its server's address once, while each test's server has a port of its own.

@@ -1,13 +1,16 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { resetCentre } from './notification-centre';
 import { listenToAppState, phone, resetPhone } from './phone';
 import { server, startServer } from './server';
 
 jest.mock('expo-secure-store', () => jest.requireActual<any>('./phone').secureStore);
 jest.mock('expo-local-authentication', () => jest.requireActual<any>('./phone').localAuthentication);
 jest.mock('expo-localization', () => jest.requireActual<any>('./phone').localization);
+jest.mock('expo-notifications', () => jest.requireActual<any>('./notification-centre').notifications);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual<any>('node:crypto').randomUUID }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -23,6 +26,14 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// A finished mutation is kept for five minutes, and its timer would keep Jest running as long.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (work, delay) => setTimeout(work, delay).unref(),
+  setInterval: (work, delay) => setInterval(work, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 function hush(level: 'warn' | 'error', message: string) {
   const log = console[level];
   console[level] = (...parts) => void (String(parts[0]).includes(message) || log(...parts));
@@ -36,6 +47,7 @@ hush('warn', 'SafeAreaView has been deprecated');
 beforeEach(async () => {
   await startServer();
   resetPhone();
+  resetCentre();
   Date.now = () => server.services.now() + phone.clockErrorMs;
   Object.assign(AppState, { currentState: 'active', addEventListener: listenToAppState });
 });
