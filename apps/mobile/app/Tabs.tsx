@@ -17,7 +17,7 @@ function useReadsReports(): boolean {
 
 export const Tabs = createBottomTabNavigator({
   screenOptions,
-  screenLayout: ({ children }): ReactNode => <TabScope>{children}</TabScope>,
+  screenLayout: ({ children }) => <TabScope>{children}</TabScope>,
   tabBar: (props): ReactNode => <TabBar {...props} />,
   screens: {
     Dashboard: { screen: DashboardScreen, linking: '' },

@@ -1,10 +1,9 @@
 import type { CompanyList } from '@insights/domain/schemas/companies';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { CompanyCard } from '@/components/companies/CompanyCard';
+import { CompanyCards } from '@/components/companies/CompanyCards';
 import { UnsentNotice } from '@/components/records/UnsentNotice';
 import { AccessNews } from '@/components/team/AccessNews';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -38,21 +37,7 @@ function Companies({ items, wasInvited, onRefresh }: CompanyList & { onRefresh: 
       />
     );
   }
-  return (
-    <>
-      {[...items]
-        .sort((a, b) => a.name.localeCompare(b.name))
-        .map((company) => (
-          <CompanyCard
-            key={company.id}
-            company={company}
-            active={company.id === active?.id}
-            onPress={() => openCompany(company.id)}
-          />
-        ))}
-      {items.some(({ role }) => role === 'owner') && <Button {...newCompany} look="tinted" icon="add" />}
-    </>
-  );
+  return <CompanyCards companies={items} activeId={active?.id} onOpen={openCompany} onNew={newCompany.onPress} />;
 }
 
 export function CompanyListScreen(): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompanySwitcher } from '@/components/companies/CompanySwitcher';
 import { DashboardHeader } from '@/components/dashboard/DashboardHeader';
 import { FirstDayCard } from '@/components/dashboard/FirstDayCard';
 import { KpiGrid, KpiGridSkeleton } from '@/components/dashboard/KpiGrid';
@@ -28,6 +29,7 @@ export function DashboardScreen(): ReactNode {
     <View className="flex-1 bg-page" style={{ paddingTop: top }}>
       <ScrollBody onRefresh={refresh}>
         <DashboardHeader figuresHidden={hidden} />
+        <CompanySwitcher />
         <AccessNews />
         <UnsentNotice />
         <ReviewNotice />
