@@ -13,15 +13,15 @@ export interface SeenDay {
   version: number;
 }
 
-/** A day that was not closed, with the server's copy when its figures had changed. */
-export interface CloseFailure {
+/** Why something was not done to a day, with the server's copy when its figures had changed. */
+export interface DayFailure {
   problem: string;
   changedTo?: DailyRecord;
 }
 
 export interface CloseResult {
   seen: DailyRecord;
-  failure?: CloseFailure;
+  failure?: DayFailure;
 }
 
 interface DayDecisions {
@@ -33,7 +33,7 @@ interface DayDecisions {
 
 export const CLOSING_NEEDS_CONNECTION = 'Closing needs a connection.';
 
-export function closeFailureOf(error: unknown): CloseFailure {
+export function closeFailureOf(error: unknown): DayFailure {
   if (isUnreachable(error)) return { problem: `${CLOSING_NEEDS_CONNECTION} Try again when you are back online.` };
   const copy = serverCopyIn(error);
   return { problem: problemOf(error), changedTo: copy?.status === 'draft' ? copy : undefined };
@@ -58,7 +58,7 @@ export function useDayDecisions(companyId: string): DayDecisions {
 
   async function closeEach(days: DailyRecord[]): Promise<CloseResult[]> {
     const results: CloseResult[] = [];
-    let outage: CloseFailure | undefined;
+    let outage: DayFailure | undefined;
     for (const seen of days) {
       try {
         if (!outage) await closeOne(seen);

@@ -6,7 +6,7 @@ import { copyOnShow, statusOf, type DayState } from '@/lib/draft-queue/day-state
 import { dayKey, dayKeyOf, isPending, type Base, type DayCopy, type QueuedAction } from '@/lib/draft-queue/formats';
 import { changeSince } from '@/lib/record-api';
 import { cacheIfNewer } from '@/lib/record-cache';
-import { CLOSING_NEEDS_CONNECTION, closeFailureOf, useDayDecisions, type CloseFailure } from './useDayDecisions';
+import { CLOSING_NEEDS_CONNECTION, closeFailureOf, useDayDecisions, type DayFailure } from './useDayDecisions';
 import { useDrafts } from './useUnsent';
 
 export interface Edit {
@@ -17,10 +17,10 @@ export interface Edit {
 
 /** Each resolves with what went wrong, or with nothing once it is done. */
 export interface DayEdits {
-  save: (edit: Edit) => Promise<CloseFailure | undefined>;
-  submit: (edit: Edit) => Promise<CloseFailure | undefined>;
-  close: (edit: Edit) => Promise<CloseFailure | undefined>;
-  remove: () => Promise<CloseFailure | undefined>;
+  save: (edit: Edit) => Promise<DayFailure | undefined>;
+  submit: (edit: Edit) => Promise<DayFailure | undefined>;
+  close: (edit: Edit) => Promise<DayFailure | undefined>;
+  remove: () => Promise<DayFailure | undefined>;
 }
 
 const DISK_REFUSED = {
@@ -36,9 +36,18 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy): Da
   const decisions = useDayDecisions(company.id);
   const key = dayKey(company.id, day.date);
 
+  // The day may have moved on since typing began, and then even the figures that it began with are a change.
   const isChange = ({ figures }: Edit): boolean =>
-    start.figures === null || !sameFigures(figures, withCurrentNames(start.figures, company));
+    [start, copyOnShow(day)].some(
+      (copy) => !copy.figures || !sameFigures(figures, withCurrentNames(copy.figures, company)),
+    );
   const hasPending = (): boolean => queue.actions.some((action) => isPending(action) && dayKeyOf(action) === key);
+
+  async function finish({ replaces }: Edit): Promise<undefined> {
+    // Should this fail, the refused copy stays on show and can be discarded by hand.
+    if (replaces.length > 0) await queue.discard(replaces).catch(() => undefined);
+    typed.drop(key);
+  }
 
   /** Gives the base for what follows, or nothing if the disk refused. */
   async function enqueue(kinds: QueuedAction['kind'][], edit: Edit, base = start.base): Promise<Base | undefined> {
@@ -46,16 +55,14 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy): Da
       .add({ kinds, company, date: day.date, figures: edit.figures, base })
       .catch(() => undefined);
     if (!next) return undefined;
-    // Should this fail, the refused copy stays on show and can be discarded by hand.
-    if (edit.replaces.length > 0) await queue.discard(edit.replaces).catch(() => undefined);
-    typed.drop(key);
+    await finish(edit);
     void uploader.run();
     return next;
   }
 
-  const failureOf = (queued: Base | undefined): CloseFailure | undefined => (queued ? undefined : DISK_REFUSED);
+  const failureOf = (queued: Base | undefined): DayFailure | undefined => (queued ? undefined : DISK_REFUSED);
 
-  async function saveAndClose(edit: Edit): Promise<CloseFailure | undefined> {
+  async function saveAndClose(edit: Edit): Promise<DayFailure | undefined> {
     if (hasPending()) await uploader.run();
     if (hasPending()) return NOT_UPLOADED;
     let seen = queue.resolve(start.base);
@@ -75,16 +82,15 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy): Da
     }
 
     await decisions.close({ date: day.date, version: seen.version });
-    await enqueue([], edit);
-    return undefined;
+    return finish(edit);
   }
 
   return {
-    save: (edit) => enqueue(isChange(edit) ? ['save'] : [], edit).then(failureOf),
+    save: (edit) => (isChange(edit) ? enqueue(['save'], edit).then(failureOf) : finish(edit)),
     submit(edit) {
       if (isChange(edit)) return enqueue(['save', 'submit'], edit).then(failureOf);
       const submitted = statusOf(day) === 'ready' || day.pending.at(-1)?.kind === 'submit';
-      return enqueue(submitted ? [] : ['submit'], edit).then(failureOf);
+      return submitted ? finish(edit) : enqueue(['submit'], edit).then(failureOf);
     },
     close: (edit) => saveAndClose(edit).catch(closeFailureOf),
     async remove() {

@@ -14,7 +14,7 @@ export type ChangeForm = (update: (values: DayForm) => DayForm) => void;
 
 export interface DayFormState {
   formik: RefObject<FormikProps<DayForm> | null>;
-  values: DayForm;
+  initialValues: DayForm;
   mark: DecimalMark;
   /** The day as it stands now. */
   shown: DayCopy;
@@ -40,11 +40,12 @@ export function useDayForm(company: Company, day: DayState): DayFormState {
   const start = typedStart ?? shown;
   const untouched = useMemo(() => formOf(start.figures, company, mark), [start.figures, company, mark]);
 
-  const values = useMemo(() => {
+  const currentValues = useCallback(() => {
     const kept = typed.valuesOf(key);
     return kept ? fitToCompany(kept, company) : untouched;
   }, [typed, key, company, untouched]);
-  useEffect(() => void formik.current?.setValues(values), [values]);
+  const [initialValues] = useState(currentValues);
+  useEffect(() => void formik.current?.setValues(currentValues()), [currentValues]);
 
   const change = useCallback<ChangeForm>(
     (update) => {
@@ -59,7 +60,7 @@ export function useDayForm(company: Company, day: DayState): DayFormState {
 
   return {
     formik,
-    values,
+    initialValues,
     mark,
     shown,
     start,

@@ -75,13 +75,15 @@ export function linesOf(company: CategoryNames, days: readonly Figures[]): DayLi
   return [...categories.map((category) => salesLine(category, company)), ...LINES_BELOW_SALES];
 }
 
-/** Both copies line by line, leaving out what is zero in each. Null is a day with no record. */
+const HEADLINES = ['grossSales', 'profitBeforeTax'];
+
+/** The amounts that either copy has, with sales and profit. Null is a day with no record. */
 export function sideBySide(from: Figures | null, to: Figures | null, company: CategoryNames): Difference[] {
   const [before, after] = [from, to].map((figures) => figures && withCurrentNames(figures, company));
   const copies = [before, after].flatMap((figures) => figures ?? []);
   return linesOf(company, copies)
     .map((line) => ({ line, from: before ? line.amountIn(before) : 0, to: after ? line.amountIn(after) : 0 }))
-    .filter((row) => row.from !== 0 || row.to !== 0 || row.line.key === 'grossSales');
+    .filter((row) => (row.line.isTotal ? HEADLINES.includes(row.line.key) : row.from !== 0 || row.to !== 0));
 }
 
 /** The typed amounts that differ between two copies. */

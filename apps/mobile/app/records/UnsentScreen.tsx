@@ -25,7 +25,7 @@ export function UnsentScreen(): ReactNode {
           tone="warning"
           icon={STATUSES.pending.icon}
           title={`${counted(pending.length, 'day')} waiting to upload`}
-          message="They are safe on this phone, and go by themselves once the server can be reached."
+          message="Kept on this phone until the server can be reached."
           action={{ label: 'Try now', onPress: () => void uploader.run() }}
         />
       )}

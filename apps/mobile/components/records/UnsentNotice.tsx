@@ -1,20 +1,35 @@
 import { counted, listed } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsentDays } from '@/hooks/useUnsent';
 import { isPending } from '@/lib/draft-queue/formats';
 import { STATUSES } from './statuses';
 
+/** An upload on a working connection is over sooner, and a notice that came and went would only shift the page. */
+const PATIENCE_MS = 2500;
+
+function useLasts(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), PATIENCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition]);
+  return condition && lasted;
+}
+
 export function UnsentNotice(): ReactNode {
   const navigation = useNavigation();
   const online = useIsOnline();
   const pending = useUnsentDays(isPending);
   const refused = useUnsentDays((action) => !isPending(action));
-  // One save on a working connection is gone in a moment, and a notice that came and went would only shift the page.
-  const worthTelling = refused > 0 || pending > (online ? 1 : 0);
-  if (!worthTelling) return null;
+  const waiting = useLasts(pending > 0) || (pending > 0 && !online);
+  if (refused === 0 && !waiting) return null;
 
   const { tone, icon } = STATUSES[refused > 0 ? 'notApplied' : 'pending'];
   const parts = [

@@ -2,7 +2,6 @@ import { dayLabel, momentLabel } from '@insights/domain/date-labels';
 import { totalsOf } from '@insights/domain/figures';
 import { formatMoney } from '@insights/domain/money-format';
 import type { DailyRecord } from '@insights/domain/schemas/records';
-import type { LineCheck } from '@insights/domain/usual';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { useUsual } from '@/hooks/useUsual';
 import { SinceLastClose } from './SinceLastClose';
 
 const ODD_BADGES = {
@@ -23,13 +23,13 @@ function Headline({ record }: { record: DailyRecord }): ReactNode {
   const { grossSales, profitBeforeTax } = totalsOf(record);
   return (
     <Card className="gap-3">
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-        <View accessible>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <View accessible className="grow">
           <Text variant="secondary">Sales</Text>
           <Amount variant="figure" amount={grossSales} currency={currency} />
         </View>
-        <View accessible className="items-end">
-          <Text variant="secondary">{profitBeforeTax < 0 ? 'Loss' : 'Profit'}</Text>
+        <View accessible className="grow">
+          <Text variant="secondary">{profitBeforeTax < 0 ? 'Loss' : 'Profit'} before tax</Text>
           <Amount variant="figure" amount={profitBeforeTax} currency={currency} />
         </View>
       </View>
@@ -52,9 +52,11 @@ function Headline({ record }: { record: DailyRecord }): ReactNode {
   );
 }
 
-/** A day from sales down to profit. A line that has a usual amount shows it. */
-export function DayStatement({ record, checks }: { record: DailyRecord; checks: LineCheck[] }): ReactNode {
-  const { currency } = useActiveCompany();
+/** A day from sales down to profit, each line beside the usual for its weekday once there is one. */
+export function DayStatement({ record }: { record: DailyRecord }): ReactNode {
+  const company = useActiveCompany();
+  const { currency } = company;
+  const checks = useUsual(company, record);
   const rows = checks.filter(({ line, amount, usual }) => line.isTotal || amount !== 0 || Boolean(usual));
   const usualDay = `Usual ${dayLabel(record.date, 'weekdayName')}`;
   return (

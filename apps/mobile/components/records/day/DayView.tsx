@@ -18,7 +18,8 @@ import { ReadOnlyDay } from './ReadOnlyDay';
 function ConnectionNotice({ query, saves }: { query: RecordsQuery; saves: boolean }): ReactNode {
   const { timeZone } = useActiveCompany();
   const isOwner = useCan('reviewDays');
-  if (useIsOnline() && query.data) return <StaleNotice query={query} />;
+  const online = useIsOnline();
+  if (online && query.data) return <StaleNotice query={query} />;
   const sentences = [
     query.data
       ? `Last updated ${momentLabel(query.dataUpdatedAt, timeZone)}.`
@@ -26,7 +27,14 @@ function ConnectionNotice({ query, saves }: { query: RecordsQuery; saves: boolea
     saves && 'What you save uploads later.',
     isOwner && CLOSING_NEEDS_CONNECTION,
   ];
-  return <Notice tone="warning" icon="cloud-off" message={sentences.filter(Boolean).join(' ')} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-off"
+      title={online ? undefined : 'Offline'}
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
 }
 
 interface DayViewProps {
@@ -54,6 +62,7 @@ export function DayView({ day, query, today, reenter, onReviewed }: DayViewProps
   if (loaded && !mode && canEdit) {
     if (hasOwnWork || cannotBeKnown) setMode('edit');
     else if (canReview && statusOf(day) === 'ready') setMode('review');
+    else if (query.isFetchedAfterMount && isKnown && record?.status !== 'closed') setMode('edit');
   }
 
   if (!loaded || (!isKnown && mode !== 'edit')) {

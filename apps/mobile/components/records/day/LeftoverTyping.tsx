@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useTypedStart } from '@/hooks/useDays';
@@ -11,6 +10,7 @@ import type { DayState } from '@/lib/draft-queue/day-state';
 import { dayKey } from '@/lib/draft-queue/formats';
 import { deviceDecimalMark } from '@/lib/locale';
 import { Comparison } from '../Comparison';
+import { DiscardTyping } from '../DiscardTyping';
 
 /** What was typed for a day that has since been closed, or by someone who may no longer edit. */
 export function LeftoverTyping({ day }: { day: DayState }): ReactNode {
@@ -33,17 +33,7 @@ export function LeftoverTyping({ day }: { day: DayState }): ReactNode {
         ]}
       />
       <Button look="outline" label="Discard" onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmDialog
-          danger
-          title="Discard what you typed?"
-          message="It is on this phone alone, and cannot be brought back."
-          confirmLabel="Discard typing"
-          cancelLabel="Keep it"
-          onConfirm={() => typed.drop(key)}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <DiscardTyping onConfirm={() => typed.drop(key)} onClose={() => setAsking(false)} />}
     </Card>
   );
 }

@@ -1,6 +1,3 @@
-import { linesOf, withCurrentNames } from '@insights/domain/day-lines';
-import type { DailyRecord } from '@insights/domain/schemas/records';
-import { checkAgainstUsual } from '@insights/domain/usual';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -15,12 +12,6 @@ import { DayStatement } from './DayStatement';
 import { DraftNotices } from './DraftNotices';
 import { LeftoverTyping } from './LeftoverTyping';
 import { ReopenDay } from './ReopenDay';
-
-function PlainStatement({ record }: { record: DailyRecord }): ReactNode {
-  const company = useActiveCompany();
-  const named = withCurrentNames(record, company);
-  return <DayStatement record={named} checks={checkAgainstUsual(named, linesOf(company, [named]), [])} />;
-}
 
 /** A closed day, or any day for someone who may not edit. */
 export function ReadOnlyDay({ day, connectionNotice }: { day: DayState; connectionNotice: ReactNode }): ReactNode {
@@ -39,7 +30,7 @@ export function ReadOnlyDay({ day, connectionNotice }: { day: DayState; connecti
         <NotAppliedCard actions={day.refused} record={record} />
         <LeftoverTyping day={day} />
         {record ? (
-          <PlainStatement record={record} />
+          <DayStatement record={record} />
         ) : (
           <StateMessage
             icon="event-busy"

@@ -57,7 +57,7 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps): R
         returnKeyType="next"
         submitBehavior="submit"
         autoComplete="off"
-        selectTextOnFocus
+
         style={TABULAR_FIGURES}
         onChangeText={(typed) => onChange(name, typed)}
         onSubmitEditing={() => inputs.get(next)?.focus()}

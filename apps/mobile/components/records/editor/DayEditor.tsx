@@ -1,6 +1,6 @@
 import type { Day } from '@insights/domain/calendar';
 import { Formik, setIn } from 'formik';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -10,16 +10,16 @@ import { useEditorActions, type Intent } from '@/hooks/useEditorActions';
 import { useLastCosts } from '@/hooks/useLastCosts';
 import { useLeaveScreen } from '@/hooks/useLeaveScreen';
 import { usePastDays } from '@/hooks/useRecords';
-import { latestSave, type DayState } from '@/lib/draft-queue/day-state';
+import type { DayState } from '@/lib/draft-queue/day-state';
 import { ChangedFiguresDialog } from '../ChangedFiguresDialog';
 import { DraftNotices } from '../day/DraftNotices';
-import { NotAppliedCard } from '../unsent/NotAppliedCard';
 import type { FieldWiring } from './AmountField';
 import { AmountFields, FieldGroup, Note } from './DayFields';
 import { DeleteDraft } from './DeleteDraft';
 import { EditorFrame } from './EditorFrame';
 import { ChangedMeanwhile, RestoredNotice } from './EditorNotices';
 import { LiveTotals } from './LiveTotals';
+import { Reentry } from './Reentry';
 import { CopyCosts, NoTrading } from './Shortcuts';
 
 const BUTTON_LABELS = { save: 'Save draft', submit: 'Submit for closing', close: 'Close record' };
@@ -54,17 +54,6 @@ export function DayEditor({ day, today, reenter, connectionNotice }: DayEditorPr
     [company.currency, mark, inputs, change],
   );
 
-  const refusedSave = latestSave(day.refused);
-  const enterAgain =
-    refusedSave &&
-    ((): void =>
-      form.enterAgain(
-        refusedSave.figures,
-        day.refused.map(({ id }) => id),
-      ));
-  const onOpen = useEffectEvent(() => reenter && !form.isTyped && enterAgain?.());
-  useEffect(() => void onOpen(), []);
-
   const buttonFor = (intent: Exclude<Intent, 'remove'>) => ({
     label: BUTTON_LABELS[intent],
     busy: actions.busy === intent,
@@ -83,13 +72,18 @@ export function DayEditor({ day, today, reenter, connectionNotice }: DayEditorPr
   );
 
   return (
-    <Formik innerRef={form.formik} initialValues={form.values} validateOnChange={false} onSubmit={actions.carryOut}>
+    <Formik
+      innerRef={form.formik}
+      initialValues={form.initialValues}
+      validateOnChange={false}
+      onSubmit={actions.carryOut}
+    >
       <EditorFrame footer={footer}>
         {connectionNotice}
         <DraftNotices day={day} />
         <RestoredNotice form={form} />
         {actions.busy === null && <ChangedMeanwhile company={company} day={day} form={form} />}
-        <NotAppliedCard actions={day.refused} record={day.record} onReenter={enterAgain} />
+        <Reentry day={day} form={form} atOnce={reenter} />
         <FieldGroup title="Sales" shortcut={<NoTrading isToday={day.date === today} change={change} />}>
           <AmountFields group="sales" company={company} past={past} wiring={wiring} />
         </FieldGroup>

@@ -3,12 +3,12 @@ import { sameFigures } from '@insights/domain/figures';
 import type { Company } from '@insights/domain/schemas/companies';
 import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { DayFormState } from '@/hooks/useDayForm';
 import type { DayState } from '@/lib/draft-queue/day-state';
 import { Changes } from '../Comparison';
+import { DiscardTyping } from '../DiscardTyping';
 
 /** Says that the form holds text from an earlier visit. */
 export function RestoredNotice({ form }: { form: DayFormState }): ReactNode {
@@ -24,12 +24,7 @@ export function RestoredNotice({ form }: { form: DayFormState }): ReactNode {
         action={{ label: 'Discard', onPress: () => setAsking(true) }}
       />
       {asking && (
-        <ConfirmDialog
-          danger
-          title="Discard what you typed?"
-          message="The day goes back to how it was last saved."
-          confirmLabel="Discard typing"
-          cancelLabel="Keep it"
+        <DiscardTyping
           onConfirm={() => {
             form.discard();
             setRestored(false);

@@ -22,7 +22,7 @@ interface TotalProps {
 
 const Total = memo(function Total({ label, amount, currency }: TotalProps): ReactNode {
   return (
-    <View accessible testID={`total ${label}`}>
+    <View accessible testID={`total ${label}`} className="grow">
       <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE} className="text-ink">
         {label}
       </Text>
@@ -46,7 +46,7 @@ export function LiveTotals({ currency, mark }: { currency: string; mark: Decimal
   const { values } = useFormikContext<DayForm>();
   const totals = firstUnreadable(values, mark) === undefined ? totalsOf(figuresIn(values, mark)) : undefined;
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1 rounded-xl bg-quiet px-3 py-2">
+    <View className="flex-row flex-wrap  gap-x-2 gap-y-1 rounded-xl bg-quiet px-3 py-2">
       {TOTALS.map((total) => (
         <Total key={total} label={TOTAL_LABELS[total]} amount={totals?.[total]} currency={currency} />
       ))}

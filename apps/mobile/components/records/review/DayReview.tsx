@@ -3,7 +3,6 @@ import { dayLabel } from '@insights/domain/date-labels';
 import { withCurrentNames } from '@insights/domain/day-lines';
 import { sameFigures } from '@insights/domain/figures';
 import { sendBackSchema, type DailyRecord } from '@insights/domain/schemas/records';
-import type { LineCheck } from '@insights/domain/usual';
 import { counted, listed } from '@insights/domain/wording';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -23,8 +22,9 @@ import { DayStatement } from '../day/DayStatement';
 import { DraftNotices } from '../day/DraftNotices';
 import { ReasonButton } from '../ReasonButton';
 
-function Verdict({ date, checks }: { date: Day; checks: LineCheck[] }): ReactNode {
-  const weekday = dayLabel(date, 'weekdayName');
+function Verdict({ record }: { record: DailyRecord }): ReactNode {
+  const checks = useUsual(useActiveCompany(), record);
+  const weekday = dayLabel(record.date, 'weekdayName');
   const odd = checks.filter((check) => check.odd).map(({ line }) => line.label);
   if (odd.length > 0) return <Notice tone="warning" title={`Unusual for a ${weekday}`} message={listed(odd)} />;
   if (checks.some(({ usual }) => usual !== null))
@@ -43,7 +43,6 @@ interface DayReviewProps {
 export function DayReview({ record, connectionNotice, onEdit, onDecided }: DayReviewProps): ReactNode {
   const company = useActiveCompany();
   const { close, sendBack } = useDayDecisions(company.id);
-  const checks = useUsual(company, record);
   const others = useReviewQueue(company.id).data?.filter(({ date }) => date !== record.date) ?? [];
   const [seen, setSeen] = useState(record);
   const [closing, setClosing] = useState(false);
@@ -80,8 +79,8 @@ export function DayReview({ record, connectionNotice, onEdit, onDecided }: DayRe
       <ScrollBody>
         {connectionNotice}
         <DraftNotices day={{ record }} />
-        <Verdict date={record.date} checks={checks} />
-        <DayStatement record={record} checks={checks} />
+        <Verdict record={record} />
+        <DayStatement record={record} />
         <Button look="plain" icon="edit" label="Edit figures" onPress={onEdit} />
       </ScrollBody>
       <Footer>

@@ -7,7 +7,7 @@ import type { QueuedAction } from '@/lib/draft-queue/formats';
 import { Comparison } from '../Comparison';
 import { KIND_WORDS, UnsentCard, useCompanyOf } from './UnsentCard';
 
-function Figures({ action }: { action: QueuedAction }): ReactNode {
+function OwnFigures({ action }: { action: QueuedAction }): ReactNode {
   return <Comparison company={useCompanyOf(action).ledger} columns={[{ heading: 'Yours', figures: action.figures }]} />;
 }
 
@@ -22,7 +22,7 @@ export function PendingCard({ actions, onOpen }: { actions: QueuedAction[]; onOp
       <Text variant="secondary">
         {done} on this phone, {momentLabel(latest.editedAt, latest.company.timeZone)}
       </Text>
-      {latest.kind !== 'delete' && <Figures action={latest} />}
+      {latest.kind !== 'delete' && <OwnFigures action={latest} />}
       {onOpen && <Button look="outline" size="small" label="Open day" onPress={onOpen} />}
     </UnsentCard>
   );

@@ -10,7 +10,7 @@ import { PendingCard } from './PendingCard';
 import { useCompanyOf } from './UnsentCard';
 
 /** The actions are either all pending or all refused. */
-function Day({ actions }: { actions: DayActions }): ReactNode {
+function DayCard({ actions }: { actions: DayActions }): ReactNode {
   const navigation = useNavigation();
   const [first] = actions;
   const { company } = useCompanyOf(first);
@@ -29,4 +29,4 @@ function Day({ actions }: { actions: DayActions }): ReactNode {
 }
 
 /** A long queue changes with every upload, and only the day that changed is drawn again. */
-export const UnsentDay = memo(Day, (before, after) => shallow(before.actions, after.actions));
+export const UnsentDay = memo(DayCard, (before, after) => shallow(before.actions, after.actions));
