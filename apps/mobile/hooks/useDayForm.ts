@@ -47,15 +47,21 @@ export function useDayForm(company: Company, day: DayState): DayFormState {
   const [initialValues] = useState(currentValues);
   useEffect(() => void formik.current?.setValues(currentValues()), [currentValues]);
 
+  // Read through a ref, so that `change` stays the same and a change of the day redraws no field.
+  const origin = useRef({ start, untouched });
+  useEffect(() => {
+    origin.current = { start, untouched };
+  }, [start, untouched]);
+
   const change = useCallback<ChangeForm>(
     (update) => {
       if (!formik.current) return;
       const next = update(formik.current.values);
       void formik.current.setValues(next);
-      if (JSON.stringify(next) === JSON.stringify(untouched)) typed.drop(key);
-      else typed.keep(key, next, start);
+      if (JSON.stringify(next) === JSON.stringify(origin.current.untouched)) typed.drop(key);
+      else typed.keep(key, next, origin.current.start);
     },
-    [typed, key, start, untouched],
+    [typed, key],
   );
 
   return {

@@ -26,20 +26,20 @@ interface AmountFieldProps {
   next: string;
   norm: Norm | undefined;
   warning?: string;
-  /** The user has tried to save. */
-  tried: boolean;
+  /** This field has stopped a save. */
+  blocksSave: boolean;
   wiring: FieldWiring;
 }
 
 export const AmountField = memo(function AmountField(props: AmountFieldProps): ReactNode {
-  const { name, label, text, next, norm, tried, wiring } = props;
+  const { name, label, text, next, norm, blocksSave, wiring } = props;
   const { currency, mark, inputs, onChange } = wiring;
   const [typing, setTyping] = useState(false);
   const register = useCallback((input: TextInput | null) => void inputs.set(name, input), [inputs, name]);
 
   const parsed = parseAmount(text, mark);
   // "1," is on its way to "1,000", so an error waits until the field is left.
-  const error = !parsed.ok && (tried || !typing) ? parsed.problem : undefined;
+  const error = !parsed.ok && (blocksSave || !typing) ? parsed.problem : undefined;
   const slip = parsed.ok && norm && isFarAbove(parsed.amount, norm);
   const warning = slip ? `Usually about ${formatMoney(norm.typical, currency)}. Is this right?` : props.warning;
 

@@ -7,7 +7,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { figuresIn, noteProblem, salesFieldName } from '@/lib/day-form';
+import { figuresIn, firstUnreadable, noteProblem, salesFieldName } from '@/lib/day-form';
 import type { DayForm } from '@/lib/draft-queue/formats';
 import { AmountField, type FieldWiring } from './AmountField';
 
@@ -68,6 +68,7 @@ export function AmountFields({ group, company, past, wiring }: FieldsProps & { g
     })),
     ...AMOUNT_FIELDS.map((name) => ({ name, line: amountLine(name), text: values[name] })),
   ];
+  const unreadable = submitCount > 0 ? firstUnreadable(values, wiring.mark) : undefined;
   const firstCost = fields.findIndex(({ name }) => name === 'directCost');
   const returnsExceedSales = group === 'sales' && totalsOf(figuresIn(values, wiring.mark)).netRevenue < 0;
 
@@ -80,7 +81,7 @@ export function AmountFields({ group, company, past, wiring }: FieldsProps & { g
       next={fields[index + 1]?.name ?? NOTE}
       norm={norms.get(line.key)}
       warning={name === 'returns' && returnsExceedSales ? 'Returns are more than the sales.' : undefined}
-      tried={submitCount > 0}
+      blocksSave={name === unreadable}
       wiring={wiring}
     />
   ));

@@ -18,6 +18,11 @@ import { STATUSES } from '../statuses';
 const NOT_SAVED = 'Typed, not saved';
 const GAP = 'min-h-12 flex-row items-center gap-2 rounded-2xl border border-dashed border-field-line px-4 py-2';
 
+// A browser lays the whole list out again each time that the editor leaves, and can skip what is out of sight.
+const LAID_OUT_WHEN_SEEN = 'web:[content-visibility:auto] web:[contain-intrinsic-size:auto_52px]';
+
+const StatusBadge = memo(Badge);
+
 interface DayRowProps {
   date: Day;
   status: DayStatus;
@@ -58,7 +63,11 @@ export const DayRow = memo(function DayRow({ date, status, sales, caption, onOpe
   const day = dayLabel(date, 'weekday');
   const spoken = [day, STATUSES[status].label, sales !== null && formatMoney(sales, currency), isTyped && NOT_SAVED];
   return (
-    <TouchableCard label={spoken.filter(Boolean).join(', ')} onPress={() => onOpen(date)} className="gap-1 py-3">
+    <TouchableCard
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(date)}
+      className={`gap-1 py-3 ${LAID_OUT_WHEN_SEEN}`}
+    >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="strong">{day}</Text>
         {sales !== null && <Amount amount={sales} currency={currency} className="font-bold" />}
@@ -71,7 +80,7 @@ export const DayRow = memo(function DayRow({ date, status, sales, caption, onOpe
         >
           {isTyped ? NOT_SAVED : caption}
         </Text>
-        <Badge {...STATUSES[status]} />
+        <StatusBadge {...STATUSES[status]} />
       </View>
     </TouchableCard>
   );

@@ -1,7 +1,7 @@
 import type { Day, Month } from '@insights/domain/calendar';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
@@ -19,8 +19,25 @@ import { DayRow } from './DayRow';
 import { MonthSummary } from './MonthSummary';
 import { StatusFilter, type Filter } from './StatusFilter';
 
-/** About a screenful; the rest are drawn once these are on show. */
-const FIRST_ROWS = 7;
+/** About a screenful. */
+const FIRST_ROWS = 6;
+const NO_DAYS: DayState[] = [];
+
+/** Draws the first screenful at once, and the rest when there is time. */
+function DayRows({ days, onOpen }: { days: DayState[]; onOpen: (date: Day) => void }): ReactNode {
+  const settled = useDeferredValue(days, NO_DAYS);
+  return [...days.slice(0, FIRST_ROWS), ...settled.slice(FIRST_ROWS)].map((day, place) => (
+    // Keyed by place, so that another month refills these rows in place of building new ones.
+    <DayRow
+      key={place}
+      date={day.date}
+      status={statusOf(day)}
+      sales={salesOnRow(day)}
+      caption={captionOnRow(day)}
+      onOpen={onOpen}
+    />
+  ));
+}
 
 interface MonthListProps {
   month: Month;
@@ -35,57 +52,41 @@ export function MonthList({ month, today, asCalendar, onOpen }: MonthListProps):
   const { query, days } = useMonthDays(company.id, month, { subscribed: useIsFocused() });
   const [filter, setFilter] = useState<Filter>('all');
   const refreshControl = usePullToRefresh(useRefreshCompany(company.id));
-  const list = useRef<FlatList<DayState>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
+  const list = useRef<ScrollView>(null);
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [month]);
 
-  const statuses = statusesOf(days, today, query.data !== undefined);
-  const rows = days.filter(({ date }) => statuses.has(date) && (filter === 'all' || statuses.get(date) === filter));
-
-  const header = (
-    <View className="gap-3">
-      <UnsentNotice />
-      <ReviewNotice />
-      <QueryView query={query}>{(records) => <MonthSummary records={records} currency={company.currency} />}</QueryView>
-      {asCalendar ? (
-        <Card className="p-2">
-          <MonthCalendar month={month} latest={today} value={today} statuses={statuses} onPick={onOpen} />
-        </Card>
-      ) : (
-        statuses.size > 0 && <StatusFilter statuses={[...statuses.values()]} value={filter} onChange={setFilter} />
-      )}
-    </View>
-  );
-  const empty = !asCalendar && statuses.size > 0 && (
-    <StateMessage
-      icon="filter-list"
-      title="No such days in this month"
-      action={{ label: 'Show all days', onPress: () => setFilter('all') }}
-    />
+  const isKnown = query.data !== undefined;
+  const statuses = useMemo(() => statusesOf(days, today, isKnown), [days, today, isKnown]);
+  const rows = useMemo(
+    () =>
+      days.filter(({ date }) => statuses.has(date) && (filter === 'all' || statuses.get(date) === filter)).reverse(),
+    [days, statuses, filter],
   );
 
   return (
-    <FlatList
-      ref={list}
-      tabIndex={0}
-      data={asCalendar ? [] : rows.reverse()}
-      // By place, so that another month refills the rows on show in place of building new ones.
-      keyExtractor={(_, index) => String(index)}
-      renderItem={({ item: day }) => (
-        <DayRow
-          date={day.date}
-          status={statusOf(day)}
-          sales={salesOnRow(day)}
-          caption={captionOnRow(day)}
-          onOpen={onOpen}
-        />
+    <ScrollView ref={list} tabIndex={0} refreshControl={refreshControl} contentContainerClassName={BODY_SPACING}>
+      <UnsentNotice />
+      <ReviewNotice />
+      <QueryView query={query}>{(records) => <MonthSummary records={records} currency={company.currency} />}</QueryView>
+      {asCalendar && (
+        <Card className="p-2">
+          <MonthCalendar month={month} latest={today} value={today} statuses={statuses} onPick={onOpen} />
+        </Card>
       )}
-      initialNumToRender={FIRST_ROWS}
-      windowSize={3}
-      refreshControl={refreshControl}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty || null}
-      ListFooterComponent={<View style={{ height: ADD_BUTTON_CLEARANCE - 28 }} />}
-      contentContainerClassName={BODY_SPACING}
-    />
+      {!asCalendar && statuses.size > 0 && (
+        <>
+          <StatusFilter statuses={statuses} value={filter} onChange={setFilter} />
+          <DayRows days={rows} onOpen={onOpen} />
+          {rows.length === 0 && (
+            <StateMessage
+              icon="filter-list"
+              title="No such days in this month"
+              action={{ label: 'Show all days', onPress: () => setFilter('all') }}
+            />
+          )}
+        </>
+      )}
+      <View style={{ height: ADD_BUTTON_CLEARANCE }} className="-mt-7" />
+    </ScrollView>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { Day } from '@insights/domain/calendar';
+import { memo, type ReactNode } from 'react';
 import { ChipRow } from '@/components/ui/Chip';
 import type { DayStatus } from '@/lib/draft-queue/day-state';
 import { STATUSES } from '../statuses';
@@ -9,14 +10,14 @@ export type Filter = DayStatus | 'all';
 const ORDER: DayStatus[] = ['notApplied', 'pending', 'ready', 'draft', 'missing', 'closed'];
 
 interface StatusFilterProps {
-  statuses: DayStatus[];
+  statuses: ReadonlyMap<Day, DayStatus>;
   value: Filter;
   onChange: (filter: Filter) => void;
 }
 
-export function StatusFilter({ statuses, value, onChange }: StatusFilterProps): ReactNode {
+export const StatusFilter = memo(function StatusFilter({ statuses, value, onChange }: StatusFilterProps): ReactNode {
   const choices = ORDER.flatMap((status) => {
-    const count = statuses.filter((other) => other === status).length;
+    const count = [...statuses.values()].filter((other) => other === status).length;
     return count > 0 || status === value ? [{ value: status, label: `${STATUSES[status].label} ${count}` }] : [];
   });
   return (
@@ -27,4 +28,4 @@ export function StatusFilter({ statuses, value, onChange }: StatusFilterProps): 
       onChange={onChange}
     />
   );
-}
+});
