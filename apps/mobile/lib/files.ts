@@ -28,7 +28,8 @@ export function eraseSharedFiles(): void {
 }
 
 export async function shareFile(name: string, format: FileFormat, bytes: ArrayBuffer): Promise<void> {
-  sharedFolder().create({ idempotent: true });
+  eraseSharedFiles();
+  sharedFolder().create();
   const file = new File(sharedFolder(), `${name}.${format}`);
   file.create({ overwrite: true });
   file.write(new Uint8Array(bytes));

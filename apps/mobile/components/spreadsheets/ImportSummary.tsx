@@ -43,8 +43,8 @@ export function ImportSummary({ report }: { report: ImportReport }): ReactNode {
       <Detail title="Ignored columns" items={columns.filter(isIgnored).map(({ heading }) => heading)} />
       <Detail title="Ignored names" items={labels.filter(isIgnored).map(({ label }) => label)} />
       <Detail
-        title="Rows left out: totals, or no figures"
-        items={report.leftOutRows.map(String)}
+        title="Left out as totals, or without figures"
+        items={report.leftOutRows.map((row) => `row ${row}`)}
         total={report.leftOutCount}
       />
       <Detail title="Other sheets, to import one by one" items={sheets.filter((name) => name !== sheet)} />

@@ -14,6 +14,13 @@ export function cellAt(row: Row | undefined, index: number): Cell {
   return row?.[index] ?? '';
 }
 
+/** Converts what a parser gave, a row at a time and in place, so that a large file is not held twice. */
+export function tidyCells<Raw>(rows: Raw[][], tidy: (cell: Raw) => Cell): Row[] {
+  const tidied = rows as unknown[] as Row[];
+  rows.forEach((row, index) => (tidied[index] = row.map(tidy)));
+  return tidied;
+}
+
 export function isBlankRow(row: Row): boolean {
   return row.every((cell) => cell === '');
 }

@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { MAX_ROWS, MAX_TITLE_ROWS, tooManyRows, unreadable } from '../limits';
-import { best, type Row, type Sheet } from './cells';
+import { best, tidyCells, type Row, type Sheet } from './cells';
 import { isSpeltDate } from './dates';
 
 const EXCEL_ENCODINGS = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
@@ -38,7 +38,7 @@ function split(bytes: Buffer, delimiter: string, mostRows: number): Row[] | CsvE
       ltrim: true,
       to: mostRows,
     });
-    return rows.map((row) => row.map((cell) => cell.trim()));
+    return tidyCells(rows, (cell) => cell.trim());
   } catch (error) {
     if (error instanceof CsvError) return error;
     throw error;

@@ -72,7 +72,8 @@ export function sortRows(table: Table, layout: Layout, timeZone: string, finding
         row.number,
         'This row has more cells than there are headings. Put "1,250" and the like in quotes.',
       );
-    else if (date && contents.some((column) => cellOf(row, column) !== '')) sorted.entries.push({ ...row, date });
+    else if (date && contents.some((column) => cellOf(row, column) !== ''))
+      sorted.entries.push({ number: row.number, cells: row.cells, date });
     else if (movesHeadings(row, layout, table.headings))
       findings.problem(row.number, 'The headings come again here in another order. Import each table by itself.');
     else if (isLeftOut(row, layout, table)) findings.leaveOut(row.number);

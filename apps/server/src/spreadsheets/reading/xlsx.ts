@@ -1,10 +1,9 @@
-import { buffer } from 'node:stream/consumers';
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { fromBufferPromise } from 'yauzl';
 import { ApiError } from '../../errors';
 import { MAX_CELLS, MAX_UNPACKED_BYTES, tooLarge, unreadable } from '../limits';
-import type { Cell, Sheet } from './cells';
+import { tidyCells, type Cell, type Sheet } from './cells';
 
 const XML_PART = /\.xml(\.rels)?$/;
 const FILLED_CELL = /<(?:\w+:)?c (?:[^<>]* )?r="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
@@ -42,11 +41,13 @@ async function repack(file: Buffer): Promise<Buffer> {
     if (!XML_PART.test(entry.fileName)) continue;
     bytes += entry.uncompressedSize;
     if (bytes > MAX_UNPACKED_BYTES) throw tooLarge('The workbook unpacks to more than 50 MB.');
+    const part = Buffer.concat(await (await archive.openReadStreamPromise(entry)).toArray());
     // Latin-1 gives every byte back as it was.
-    const xml = (await buffer(await archive.openReadStreamPromise(entry))).toString('latin1');
+    const xml = part.toString('latin1');
     cells += areaOf(xml);
     if (cells > MAX_CELLS) throw tooLarge('The workbook spreads over more than 5,000,000 cells.');
-    parts[entry.fileName] = Buffer.from(withFaultsAsText(xml), 'latin1');
+    const mended = withFaultsAsText(xml);
+    parts[entry.fileName] = mended === xml ? part : Buffer.from(mended, 'latin1');
   }
   const packed = zipSync(parts, { level: 0 });
   return Buffer.from(packed.buffer, packed.byteOffset, packed.length);
@@ -62,7 +63,7 @@ function toCell(value: unknown): Cell {
 export async function readXlsx(file: Buffer): Promise<Sheet[]> {
   try {
     const sheets = await readExcelFile(await repack(file));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(toCell)) }));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: tidyCells(data, toCell) }));
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw unreadable('This file is damaged, or is not an Excel workbook. Save it again as xlsx or CSV.');
