@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeProviders } from '@/components/ui/ThemeProviders';
 import { useServerWatch } from '@/hooks/useServerWatch';
+import { eraseSharedFiles } from '@/lib/files';
 import { useLock } from '@/store/lock';
 import { useSession } from '@/store/session';
 import { NameScreen } from './access/NameScreen';
@@ -13,6 +14,10 @@ import { UserScope } from './UserScope';
 function CurrentStep(): ReactNode {
   const user = useSession((state) => state.session?.user);
   const hasPin = useLock((state) => state.lock !== null);
+  useEffect(() => {
+    if (!user) eraseSharedFiles();
+  }, [user]);
+
   if (!user) return <SignInScreen />;
   if (user.needsName) return <NameScreen />;
   if (!hasPin) return <PinSetupScreen userId={user.id} />;

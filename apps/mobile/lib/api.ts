@@ -52,8 +52,10 @@ function fromOurServer(response: AxiosResponse): AxiosResponse | undefined {
 
 function errorOf(response: AxiosResponse | undefined): ApiError {
   if (!response) return new ApiError(0, { code: 'no_connection', message: NO_CONNECTION });
-  const reply = errorSchema.safeParse(response.data);
-  if (reply.success) return new ApiError(response.status, (response.data as { error: ErrorDetail }).error);
+  // A refused download arrives as bytes, like the file would have.
+  const body: unknown =
+    response.data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(response.data)) : response.data;
+  if (errorSchema.safeParse(body).success) return new ApiError(response.status, (body as { error: ErrorDetail }).error);
   return new ApiError(response.status, {
     code: 'unexpected_reply',
     message: `The server answered with error ${response.status}. Try again.`,

@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
-import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
@@ -25,14 +24,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// A finished mutation is kept for five minutes, and its timer would keep Jest running as long.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (work, delay) => setTimeout(work, delay).unref(),
-  setInterval: (work, delay) => setInterval(work, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
 
 function hush(level: 'warn' | 'error', message: string) {
   const log = console[level];
