@@ -1,10 +1,10 @@
 import type { Money } from './money';
 
-const MOST_STEPS = 4;
+const MOST_STEPS = 5;
 const ROUND_STEPS = [1, 2, 2.5, 5];
 const ONE_UNIT: Money = 100;
 
-/** Round amounts from zero to the first at or above `highest`, in at most four equal steps. */
+/** Round amounts from zero to the first at or above `highest`, in at most five equal steps. */
 export function amountTicks(highest: Money): Money[] {
   for (let scale = ONE_UNIT; ; scale *= 10) {
     const step = ROUND_STEPS.map((round) => round * scale).find((size) => size * MOST_STEPS >= highest);

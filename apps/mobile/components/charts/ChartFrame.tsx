@@ -7,7 +7,7 @@ import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
 import { useColours } from '@/hooks/useColours';
 import { AXIS_GAP, AXIS_LETTER_WIDTH, AXIS_TEXT_SIZE, type Frame } from './frame';
 
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT_FAMILY = Platform.select({ web: '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Arial, sans-serif' });
 const UNDRAWN = { stroke: 'none' };
 
 interface TickLabelProps {

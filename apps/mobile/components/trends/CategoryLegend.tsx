@@ -13,15 +13,15 @@ import type { LineKey } from '@/store/trend-choices';
 import { CursorContext } from './cursor-context';
 import type { Drawing } from './drawing';
 
-const LETTER_WIDTH = 6.4;
-const LONGEST_SHARE = ' 100%';
+const LETTER_WIDTH = 6.3;
+const SHARE = ' 99%';
 
 /** As many as hold the longest figure on one line. It goes by the period's, so that no day changes it. */
 function useColumns({ period, categories }: Drawing, currency: string): number {
   const { fontScale } = useWindowDimensions();
   const largest = Math.max(...categories.map(({ values }) => totalOf(values)), 0);
   const withHundredths = period.total.values.some((amount) => amount !== null && amount % 100 !== 0);
-  const longest = formatMoney(largest - (largest % 100) + Number(withHundredths), currency) + LONGEST_SHARE;
+  const longest = formatMoney(largest - (largest % 100) + Number(withHundredths), currency) + SHARE;
   return useChartWidth() / 2 >= KEY_WIDTH + longest.length * LETTER_WIDTH * fontScale ? 2 : 1;
 }
 
@@ -37,7 +37,7 @@ function Figure({ values, whole, currency }: FigureProps): ReactNode {
   const read = (amounts: DailyAmounts): number | null => (day === null ? totalOf(amounts) : (amounts[day] ?? null));
   const amount = read(values);
   return (
-    <Text variant="caption" style={TABULAR_FIGURES}>
+    <Text variant="caption" numberOfLines={1} style={TABULAR_FIGURES}>
       <Text variant="caption" className="font-semibold text-ink">
         {amount === null ? '–' : formatMoney(amount, currency)}
       </Text>

@@ -10,7 +10,7 @@ import type { Marks } from './drawing';
 
 const A_WEEK = 7;
 const WEEKDAY_LABELS = { width: 28, of: (date: Day): string => dayLabel(date, 'weekdayName').slice(0, 3) };
-const DATE_LABELS = { width: 50, of: (date: Day): string => dayLabel(date, 'short') };
+const DATE_LABELS = { width: 56, of: (date: Day): string => dayLabel(date, 'short') };
 
 interface TrendPlotProps {
   frame: Frame;

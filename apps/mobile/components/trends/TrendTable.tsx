@@ -16,7 +16,7 @@ import { useColours } from '@/hooks/useColours';
 import type { Palette } from '@/constants/tokens';
 import { drawingOf } from './drawing';
 
-const DATE_WIDTH = 112;
+const DATE_WIDTH = 116;
 const DIGIT_WIDTH = 8.5;
 const CELL_PADDING = 24;
 /** Headings wrap, but get room for about this many letters a line. */
@@ -90,23 +90,18 @@ export function TrendTable({ period, only, currency }: TrendTableProps): ReactNo
       >
         <Pinned {...pinned}>
           <Text variant="label">{dayLabel(date, 'weekday')}</Text>
+          {gap !== null && <Text variant="caption">{gap}</Text>}
         </Pinned>
-        {gap !== null && (
-          <Text variant="secondary" className="self-center px-3">
-            {gap}
+        {columns.map(({ figures, width }, column) => (
+          <Text
+            key={column}
+            variant="label"
+            className={classes('grow self-center px-3 text-right', column === 0 ? 'font-semibold' : 'font-normal')}
+            style={[TABULAR_FIGURES, { width }]}
+          >
+            {figures[day]}
           </Text>
-        )}
-        {gap === null &&
-          columns.map(({ figures, width }, column) => (
-            <Text
-              key={column}
-              variant="label"
-              className={classes('grow self-center px-3 text-right', column === 0 ? 'font-semibold' : 'font-normal')}
-              style={[TABULAR_FIGURES, { width }]}
-            >
-              {figures[day]}
-            </Text>
-          ))}
+        ))}
       </Touchable>
     );
   };
