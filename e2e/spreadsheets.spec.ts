@@ -168,3 +168,12 @@ test('a Data Entry member can neither import nor export', async ({ company, open
   for (const path of ['/app/import', '/app/export'])
     await expect(text(await openApp(clerk, { company, path }), "You don't have permission")).toBeVisible();
 });
+
+test("a refused export shows the server's reason", async ({ server, owner, company, openApp }) => {
+  await company.close('2026-05-03', 100);
+  const page = await openApp(owner, { company, path: '/app/export' });
+  await expect(button(page, 'From: 3 May 2026')).toBeVisible();
+  server.switches.forbidden = true;
+  await button(page, 'Export').click();
+  await expect(text(page, "You don't have permission for this company")).toBeVisible();
+});

@@ -36,6 +36,7 @@ function spreadOf(days: Day[]): number {
  * date cell is past the 12th, and that all the dates lie closer together once those cells are swapped back.
  */
 export function checkForSwappedDates(entries: Entry[], layout: Layout, order: DateOrder, findings: Findings): void {
+  if (entries.every(({ date }) => date.dmy && date.mdy)) return;
   const typed = entries.flatMap(({ date }) => (date.dmy && date.mdy ? [] : (date[order] ?? [])));
   const cells = entries.filter((entry) => /^\d{4}-\d\d-\d\d$/.test(String(cellOf(entry, layout.date))));
   const days = cells.flatMap(({ date }) => date[order] ?? []);
