@@ -19,10 +19,12 @@ const SHARE = ' 99%';
 /** As many as hold the longest figure on one line. It goes by the period's, so that no day changes it. */
 function useColumns({ period, categories }: Drawing, currency: string): number {
   const { fontScale } = useWindowDimensions();
+  const width = useChartWidth();
+  if (period.categories.length === 1) return 1;
   const largest = Math.max(...categories.map(({ values }) => totalOf(values)), 0);
   const withHundredths = period.total.values.some((amount) => amount !== null && amount % 100 !== 0);
   const longest = formatMoney(largest - (largest % 100) + Number(withHundredths), currency) + SHARE;
-  return useChartWidth() / 2 >= KEY_WIDTH + longest.length * LETTER_WIDTH * fontScale ? 2 : 1;
+  return width / 2 >= KEY_WIDTH + longest.length * LETTER_WIDTH * fontScale ? 2 : 1;
 }
 
 interface FigureProps {
