@@ -3,7 +3,7 @@ import type { DecimalMark } from '@insights/domain/money-parse';
 import type { Company } from '@insights/domain/schemas/companies';
 import type { FormikProps } from 'formik';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { fitToCompany, formOf } from '@/lib/day-form';
+import { fitToCompany, formOf, sameText } from '@/lib/day-form';
 import { copyOnShow, type DayState } from '@/lib/draft-queue/day-state';
 import { dayKey, type DayCopy, type DayForm } from '@/lib/draft-queue/formats';
 import { deviceDecimalMark } from '@/lib/locale';
@@ -45,7 +45,10 @@ export function useDayForm(company: Company, day: DayState): DayFormState {
     return kept ? fitToCompany(kept, company) : untouched;
   }, [typed, key, company, untouched]);
   const [initialValues] = useState(currentValues);
-  useEffect(() => void formik.current?.setValues(currentValues()), [currentValues]);
+  useEffect(() => {
+    const values = currentValues();
+    if (formik.current && !sameText(formik.current.values, values)) void formik.current.setValues(values);
+  }, [currentValues]);
 
   // Read through a ref, so that `change` stays the same and a change of the day redraws no field.
   const origin = useRef({ start, untouched });
@@ -58,7 +61,7 @@ export function useDayForm(company: Company, day: DayState): DayFormState {
       if (!formik.current) return;
       const next = update(formik.current.values);
       void formik.current.setValues(next);
-      if (JSON.stringify(next) === JSON.stringify(origin.current.untouched)) typed.drop(key);
+      if (sameText(next, origin.current.untouched)) typed.drop(key);
       else typed.keep(key, next, origin.current.start);
     },
     [typed, key],

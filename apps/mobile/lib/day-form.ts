@@ -43,6 +43,10 @@ export function formOf(figures: Figures | null, company: CategoryNames, mark: De
   return fitToCompany(form, company);
 }
 
+export function sameText(a: DayForm, b: DayForm): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
 export function noteProblem(note: string): string | undefined {
   return noteSchema.safeParse(note).error?.issues[0]?.message;
 }
