@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeProviders } from '@/components/ui/ThemeProviders';
 import { useServerWatch } from '@/hooks/useServerWatch';
-import { eraseSharedFiles } from '@/lib/files';
+import { eraseSharedFiles } from '@/lib/device/files';
 import { useLock } from '@/store/lock';
 import { useSession } from '@/store/session';
 import { NameScreen } from './access/NameScreen';

@@ -1,7 +1,7 @@
 import { lazy, startTransition, Suspense, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useAutoLock } from '@/hooks/useAutoLock';
+import { useAutoLock } from '@/hooks/lock/useAutoLock';
 import { useLock } from '@/store/lock';
 import { useSession } from '@/store/session';
 import { UnlockScreen } from './access/UnlockScreen';

@@ -1,8 +1,8 @@
 import type { ImportQuery, ImportReport } from '@insights/domain/schemas/spreadsheets';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { pickSpreadsheet, type PickedFile } from '@/lib/pick-file';
-import { sendImport } from '@/lib/spreadsheet-calls';
+import { pickSpreadsheet, type PickedFile } from '@/lib/device/pick-file';
+import { sendImport } from '@/lib/spreadsheets/spreadsheet-calls';
 import { toast } from '@/lib/toast';
 import { useRefreshCompany } from './useCompanies';
 

@@ -2,7 +2,7 @@ import type { Company } from '@insights/domain/schemas/companies';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { learnAccess, withoutNews, type KnownAccess } from '@/lib/access-news';
+import { learnAccess, withoutNews, type KnownAccess } from '@/lib/team/access-news';
 
 interface AccessNewsState {
   byUser: Record<string, KnownAccess[] | undefined>;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { PIN_TRIES } from '@/constants/config';
 import { hashPin } from '@/lib/pin';
-import { secureStorage } from '@/lib/secure-storage';
+import { secureStorage } from '@/lib/device/secure-storage';
 import { endSession } from './session';
 
 export interface DeviceLock {

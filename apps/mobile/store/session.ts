@@ -1,9 +1,9 @@
 import type { Session, User } from '@insights/domain/schemas/account';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { forgetAddress } from '@/lib/address-bar';
+import { forgetAddress } from '@/lib/device/address-bar';
 import { eraseCache } from '@/lib/cache-storage';
-import { secureStorage } from '@/lib/secure-storage';
+import { secureStorage } from '@/lib/device/secure-storage';
 
 interface SessionState {
   session: Session | null;

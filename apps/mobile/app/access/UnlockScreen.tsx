@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AskPin } from '@/components/lock/AskPin';
 import { LockPage } from '@/components/lock/LockPage';
 import { Button } from '@/components/ui/Button';
-import { useHasBiometrics } from '@/hooks/useHasBiometrics';
-import { passesBiometrics } from '@/lib/biometrics';
+import { useHasBiometrics } from '@/hooks/lock/useHasBiometrics';
+import { passesBiometrics } from '@/lib/device/biometrics';
 import { forgetPin, unlockApp, useLock } from '@/store/lock';
 
 async function unlockByBiometrics(): Promise<void> {

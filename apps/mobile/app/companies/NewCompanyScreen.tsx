@@ -9,7 +9,7 @@ import { useForm } from '@/hooks/useForm';
 import { useOpenCompany } from '@/hooks/useOpenCompany';
 import { blankCompany, toNewCompany } from '@/lib/company-form';
 import { validateWith } from '@/lib/forms';
-import { deviceTimeZone } from '@/lib/locale';
+import { deviceTimeZone } from '@/lib/device/locale';
 
 export function NewCompanyScreen(): ReactNode {
   const { create } = useCompanyWrites();

@@ -6,7 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { prefsQuery } from '@/hooks/useNotificationPrefs';
+import { prefsQuery } from '@/hooks/notifications/useNotificationPrefs';
 
 export function NotificationSettingsScreen(): ReactNode {
   const query = useQuery(prefsQuery);

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { markRead, useNotifications } from '@/hooks/useNotifications';
+import { markRead, useNotifications } from '@/hooks/notifications/useNotifications';
 import { toast } from '@/lib/toast';
 
 function UnreadBar({ count }: { count: number }): ReactNode {

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useDayHistory } from '@/hooks/useRecords';
+import { useDayHistory } from '@/hooks/records/useRecords';
 
 function NewestFirst({ history }: { history: HistoryEntry[] }): ReactNode {
   if (history.length === 0)

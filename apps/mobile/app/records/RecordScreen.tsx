@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useDay } from '@/hooks/useDays';
+import { useDay } from '@/hooks/records/useDays';
 import { useToday } from '@/hooks/useToday';
 import { statusOf } from '@/lib/draft-queue/day-state';
 

@@ -12,9 +12,9 @@ import { Footer } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useBatchClose } from '@/hooks/useBatchClose';
+import { useBatchClose } from '@/hooks/records/useBatchClose';
 import { useRefreshCompany } from '@/hooks/useCompanies';
-import { useReviewQueue } from '@/hooks/useRecords';
+import { useReviewQueue } from '@/hooks/records/useRecords';
 
 export function ReviewScreen(): ReactNode {
   const navigation = useNavigation();

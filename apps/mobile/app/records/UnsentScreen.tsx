@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { BODY_SPACING } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useDrafts } from '@/hooks/useUnsent';
+import { useDrafts } from '@/hooks/records/useUnsent';
 import { groupByDay } from '@/lib/draft-queue/day-state';
 import { isPending } from '@/lib/draft-queue/formats';
 

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useToday';
-import { allRecords } from '@/lib/export-periods';
-import { shareExport } from '@/lib/spreadsheet-calls';
+import { allRecords } from '@/lib/spreadsheets/export-periods';
+import { shareExport } from '@/lib/spreadsheets/spreadsheet-calls';
 
 const FORMATS: { value: FileFormat; label: string; caption: string }[] = [
   { value: 'xlsx', label: 'Excel workbook', caption: 'For Excel and Google Sheets' },

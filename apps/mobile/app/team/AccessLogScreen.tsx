@@ -6,8 +6,8 @@ import { QueryView, StaleNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useAccessLog, useOwnedCompanies } from '@/hooks/useTeam';
-import { logEntries } from '@/lib/access-log';
+import { useAccessLog, useOwnedCompanies } from '@/hooks/team/useTeam';
+import { logEntries } from '@/lib/team/access-log';
 
 export function AccessLogScreen(): ReactNode {
   const companies = useOwnedCompanies();

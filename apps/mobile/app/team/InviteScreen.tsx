@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { InviteForm } from '@/components/team/InviteForm';
 import { InviteSent } from '@/components/team/InviteSent';
-import { useOwnedCompanies } from '@/hooks/useTeam';
+import { useOwnedCompanies } from '@/hooks/team/useTeam';
 
 export function InviteScreen({ route }: StaticScreenProps<{ companyId?: string } | undefined>): ReactNode {
   const companies = useOwnedCompanies();

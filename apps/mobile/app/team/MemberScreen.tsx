@@ -4,8 +4,8 @@ import { MEMBER_SHEET_TITLE, MemberForm } from '@/components/team/MemberForm';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useOwnedCompanies, useTeam } from '@/hooks/useTeam';
-import { isOwner } from '@/lib/team-rows';
+import { useOwnedCompanies, useTeam } from '@/hooks/team/useTeam';
+import { isOwner } from '@/lib/team/team-rows';
 
 const OWNER = {
   icon: 'verified-user',

@@ -12,8 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
 import { UnderlinedTabs } from '@/components/ui/UnderlinedTabs';
 import { useActiveCompanyIfAny } from '@/hooks/useActiveCompany';
-import { useOwnedCompanies, useTeam } from '@/hooks/useTeam';
-import { rowsByPerson, rowsOfCompany, searchTeam } from '@/lib/team-rows';
+import { useOwnedCompanies, useTeam } from '@/hooks/team/useTeam';
+import { rowsByPerson, rowsOfCompany, searchTeam } from '@/lib/team/team-rows';
 
 const VIEWS = [
   { value: false, label: 'By person' },

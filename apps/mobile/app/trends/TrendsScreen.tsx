@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useRefreshCompany } from '@/hooks/useCompanies';
-import { useTrendChoice } from '@/hooks/useTrendChoice';
-import { useTrendPeriod } from '@/hooks/useTrendPeriod';
+import { useTrendChoice } from '@/hooks/trends/useTrendChoice';
+import { useTrendPeriod } from '@/hooks/trends/useTrendPeriod';
 
 export function TrendsScreen(): ReactNode {
   const company = useActiveCompany();

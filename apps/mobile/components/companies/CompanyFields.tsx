@@ -7,7 +7,7 @@ import { CURRENCIES, TIME_ZONES } from '@/constants/regions';
 import type { Form } from '@/hooks/useForm';
 import type { CompanyValues } from '@/lib/company-form';
 import { fieldError, textField } from '@/lib/forms';
-import { deviceTimeZone } from '@/lib/locale';
+import { deviceTimeZone } from '@/lib/device/locale';
 import { CategoryFields } from './CategoryFields';
 
 const MONTH_CHOICES = financialYearMonths(2000, 1).map((month, index) => ({

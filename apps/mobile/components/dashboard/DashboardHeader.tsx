@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
-import { deviceTimeZone } from '@/lib/locale';
+import { deviceTimeZone } from '@/lib/device/locale';
 import { serverNow, toggleFiguresHidden } from '@/store/device';
 
 function greeting(): string {

@@ -1,7 +1,7 @@
 import { counted } from '@insights/domain/wording';
 import type { ComponentProps, ReactNode } from 'react';
 import { PIN_TRIES } from '@/constants/config';
-import { buzz } from '@/lib/haptics';
+import { buzz } from '@/lib/device/haptics';
 import { tryPin, useLock } from '@/store/lock';
 import { LockPage } from './LockPage';
 import { PinPad } from './PinPad';

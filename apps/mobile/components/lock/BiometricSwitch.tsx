@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SwitchRow } from '@/components/ui/Rows';
-import { useHasBiometrics } from '@/hooks/useHasBiometrics';
-import { passesBiometrics } from '@/lib/biometrics';
+import { useHasBiometrics } from '@/hooks/lock/useHasBiometrics';
+import { passesBiometrics } from '@/lib/device/biometrics';
 
 interface BiometricSwitchProps {
   enabled: boolean;

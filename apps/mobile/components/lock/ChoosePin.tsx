@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { Action } from '@/components/ui/Notice';
 import { PIN_LENGTH } from '@/constants/config';
-import { buzz } from '@/lib/haptics';
+import { buzz } from '@/lib/device/haptics';
 import { LockPage } from './LockPage';
 import { PinPad } from './PinPad';
 

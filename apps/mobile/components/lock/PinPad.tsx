@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { PIN_LENGTH } from '@/constants/config';
 import { useColours } from '@/hooks/useColours';
-import { useDigitKeys } from '@/hooks/useDigitKeys';
-import { buzz } from '@/lib/haptics';
+import { useDigitKeys } from '@/hooks/lock/useDigitKeys';
+import { buzz } from '@/lib/device/haptics';
 
 const KEY = 'h-16 w-20 items-center justify-center rounded-2xl';
 const DIGIT_ROWS = [

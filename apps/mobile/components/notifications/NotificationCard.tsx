@@ -6,8 +6,8 @@ import { TouchableCard } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useOpenSubject } from '@/hooks/useOpenSubject';
-import { deviceTimeZone } from '@/lib/locale';
+import { useOpenSubject } from '@/hooks/notifications/useOpenSubject';
+import { deviceTimeZone } from '@/lib/device/locale';
 import { NOTIFICATION_KINDS } from './notification-kinds';
 
 export const NotificationCard = memo(function NotificationCard({

@@ -2,7 +2,7 @@ import { NOTIFICATION_TYPES } from '@insights/domain/notification-types';
 import type { NotificationPrefs } from '@insights/domain/schemas/notifications';
 import type { ReactNode } from 'react';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
-import { useTypeSwitches } from '@/hooks/useNotificationPrefs';
+import { useTypeSwitches } from '@/hooks/notifications/useNotificationPrefs';
 import { NOTIFICATION_KINDS } from './notification-kinds';
 
 export function TypeSwitches({ saved }: { saved: NotificationPrefs }): ReactNode {

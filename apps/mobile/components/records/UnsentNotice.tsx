@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useUnsentDays } from '@/hooks/useUnsent';
+import { useUnsentDays } from '@/hooks/records/useUnsent';
 import { isPending } from '@/lib/draft-queue/formats';
 import { STATUSES } from './statuses';
 

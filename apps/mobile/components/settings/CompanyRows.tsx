@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { useActiveCompanyIfAny } from '@/hooks/useActiveCompany';
-import { useOwnedCompanies } from '@/hooks/useTeam';
+import { useOwnedCompanies } from '@/hooks/team/useTeam';
 
 const COMPANY_TASKS: Ability[] = ['manageCompany', 'importRecords', 'exportRecords'];
 

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
-import { useUnreadCount } from '@/hooks/useNotifications';
-import { useUnsentCount } from '@/hooks/useUnsent';
+import { useUnreadCount } from '@/hooks/notifications/useNotifications';
+import { useUnsentCount } from '@/hooks/records/useUnsent';
 
 export function InboxRows(): ReactNode {
   const navigation = useNavigation();

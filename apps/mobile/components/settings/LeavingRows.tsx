@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { useActiveCompanyIfAny } from '@/hooks/useActiveCompany';
-import { useUnsentCount } from '@/hooks/useUnsent';
+import { useUnsentCount } from '@/hooks/records/useUnsent';
 import { endSession } from '@/store/session';
 
 export function LeavingRows(): ReactNode {

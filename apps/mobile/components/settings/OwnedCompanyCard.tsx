@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { shareExport } from '@/lib/spreadsheet-calls';
+import { shareExport } from '@/lib/spreadsheets/spreadsheet-calls';
 import { toast } from '@/lib/toast';
 
 type OwnedCompanyCardProps = { company: Company } & Pick<FieldProps, 'value' | 'error' | 'onChangeText'>;

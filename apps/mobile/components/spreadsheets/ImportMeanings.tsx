@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { columnChoices, labelChoices, newCategoryFrom } from '@/lib/import-meanings';
+import { columnChoices, labelChoices, newCategoryFrom } from '@/lib/spreadsheets/import-meanings';
 
 /** A name that is still open. `Select` shows a value that is none of its choices as it is. */
 const UNDECIDED = 'Choose…';

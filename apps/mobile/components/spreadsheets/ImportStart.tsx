@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { shareTemplate } from '@/lib/spreadsheet-calls';
+import { shareTemplate } from '@/lib/spreadsheets/spreadsheet-calls';
 import { toast } from '@/lib/toast';
 
 export function ImportStart({ company }: { company: Company }): ReactNode {

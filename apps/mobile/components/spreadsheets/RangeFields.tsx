@@ -10,7 +10,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { FIELD_BOX, FieldFrame } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { exportPeriods } from '@/lib/export-periods';
+import { exportPeriods } from '@/lib/spreadsheets/export-periods';
 
 interface DayFieldProps {
   label: string;

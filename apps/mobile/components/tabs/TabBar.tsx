@@ -6,8 +6,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useUnreadCount } from '@/hooks/useNotifications';
-import { useUnsentCount } from '@/hooks/useUnsent';
+import { useUnreadCount } from '@/hooks/notifications/useNotifications';
+import { useUnsentCount } from '@/hooks/records/useUnsent';
 
 interface Tab {
   label: string;

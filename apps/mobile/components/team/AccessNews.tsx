@@ -3,8 +3,8 @@ import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import type { Tone } from '@/components/ui/tones';
 import { useUser } from '@/hooks/useUser';
-import { newsItems, type NewsItem, type NewsKind } from '@/lib/access-news';
-import { roleWords } from '@/lib/team-wording';
+import { newsItems, type NewsItem, type NewsKind } from '@/lib/team/access-news';
+import { roleWords } from '@/lib/team/team-wording';
 import { dismissNews, useAccessNews } from '@/store/access-news';
 
 const LOOKS: Record<NewsKind, { tone: Tone; icon: IconName }> = {

@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import type { Form } from '@/hooks/useForm';
 import { fieldError, textField } from '@/lib/forms';
-import type { InviteValues } from '@/lib/invite-form';
+import type { InviteValues } from '@/lib/team/invite-form';
 import { CompanyChoice } from './CompanyChoice';
 import { RoleChoice } from './RoleChoice';
 

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useForm } from '@/hooks/useForm';
-import { useTeam, useTeamWrites } from '@/hooks/useTeam';
+import { useTeam, useTeamWrites } from '@/hooks/team/useTeam';
 import { ApiError } from '@/lib/api-error';
 import { validateWith } from '@/lib/forms';
 import {
@@ -19,7 +19,7 @@ import {
   toNewInvite,
   type InviteTerms,
   type InviteValues,
-} from '@/lib/invite-form';
+} from '@/lib/team/invite-form';
 import { ChangeDialog } from './ChangeDialog';
 import { ChangeProblem } from './ChangeProblem';
 import { InviteFields } from './InviteFields';

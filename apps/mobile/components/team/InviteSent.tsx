@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { shareText } from '@/lib/share-text';
-import { addressOf } from '@/lib/team-rows';
+import { shareText } from '@/lib/device/share-text';
+import { addressOf } from '@/lib/team/team-rows';
 import { toast } from '@/lib/toast';
 
 export function InviteSent({ invite }: { invite: Invite }): ReactNode {

@@ -3,8 +3,8 @@ import { counted } from '@insights/domain/wording';
 import { useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { LinkRow } from '@/components/ui/Rows';
-import { useLeaveCompany } from '@/hooks/useLeaveCompany';
-import { useUnsentCount } from '@/hooks/useUnsent';
+import { useLeaveCompany } from '@/hooks/team/useLeaveCompany';
+import { useUnsentCount } from '@/hooks/records/useUnsent';
 import { toast } from '@/lib/toast';
 import { ChangeDialog } from './ChangeDialog';
 

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { logSentence, type LogEntry } from '@/lib/access-log';
-import { deviceTimeZone } from '@/lib/locale';
-import { named, withIds } from '@/lib/team-wording';
+import { logSentence, type LogEntry } from '@/lib/team/access-log';
+import { deviceTimeZone } from '@/lib/device/locale';
+import { named, withIds } from '@/lib/team/team-wording';
 
 const TILES: Record<LogEntry['action'], ComponentProps<typeof IconTile>> = {
   invited: { icon: 'mail-outline', tone: 'brand' },

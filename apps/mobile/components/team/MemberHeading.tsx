@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
-import { contactsOf } from '@/lib/team-rows';
+import { contactsOf } from '@/lib/team/team-rows';
 
 /** Who a member is. Names are their own choice, so the verified contacts always stand beside one. */
 export function MemberHeading({ member: { user }, children }: { member: Member; children?: ReactNode }): ReactNode {

@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useCompanies } from '@/hooks/useCompanies';
-import { useOwnedCompanies } from '@/hooks/useTeam';
+import { useOwnedCompanies } from '@/hooks/team/useTeam';
 
 /** A team spans its owner's companies, so owning any one of them opens it, whichever company is active. */
 export function OwnersOnly({ children }: { children: ReactNode }): ReactNode {

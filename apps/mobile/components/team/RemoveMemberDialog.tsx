@@ -1,9 +1,9 @@
 import type { Company } from '@insights/domain/schemas/companies';
 import type { Member } from '@insights/domain/schemas/team';
 import type { ReactNode } from 'react';
-import { useTeamWrites } from '@/hooks/useTeam';
-import { roleIn } from '@/lib/team-rows';
-import { named } from '@/lib/team-wording';
+import { useTeamWrites } from '@/hooks/team/useTeam';
+import { roleIn } from '@/lib/team/team-rows';
+import { named } from '@/lib/team/team-wording';
 import { toast } from '@/lib/toast';
 import { ChangeDialog } from './ChangeDialog';
 import { EntryEndsNotice } from './EntryEndsNotice';

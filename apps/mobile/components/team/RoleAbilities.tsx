@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { OWNER_ONLY_WORDS, roleWords } from '@/lib/team-wording';
+import { OWNER_ONLY_WORDS, roleWords } from '@/lib/team/team-wording';
 
 function Ability({ allowed, words }: { allowed: boolean; words: string }): ReactNode {
   return (

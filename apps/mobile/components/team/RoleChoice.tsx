@@ -7,7 +7,7 @@ import { FieldFrame } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
 import { Tick } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import { roleWords } from '@/lib/team-wording';
+import { roleWords } from '@/lib/team/team-wording';
 import { OWNER_ONLY_NOTE, RoleAbilities } from './RoleAbilities';
 import { ROLE_ICONS } from './RoleLine';
 

@@ -1,8 +1,8 @@
 import type { Company } from '@insights/domain/schemas/companies';
 import type { Invite, Member } from '@insights/domain/schemas/team';
 import type { ReactNode } from 'react';
-import { useTeamWrites } from '@/hooks/useTeam';
-import { addressOf } from '@/lib/team-rows';
+import { useTeamWrites } from '@/hooks/team/useTeam';
+import { addressOf } from '@/lib/team/team-rows';
 import { toast } from '@/lib/toast';
 import { ChangeDialog } from './ChangeDialog';
 import { InviteSummary } from './InviteSummary';

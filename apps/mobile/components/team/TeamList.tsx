@@ -4,7 +4,7 @@ import { FlatList, type ListRenderItem } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import type { TeamRow } from '@/lib/team-rows';
+import type { TeamRow } from '@/lib/team/team-rows';
 import { InviteCard } from './InviteCard';
 import { MemberCard } from './MemberCard';
 import { TeamDialog, type TeamQuestion } from './TeamDialog';

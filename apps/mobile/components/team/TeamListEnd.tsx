@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StateMessage } from '@/components/ui/StateMessage';
-import type { TeamRow } from '@/lib/team-rows';
+import type { TeamRow } from '@/lib/team/team-rows';
 
 interface TeamListEndProps {
   rows: TeamRow[];

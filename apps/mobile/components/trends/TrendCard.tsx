@@ -20,8 +20,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useColours } from '@/hooks/useColours';
-import { useSalesHistory } from '@/hooks/useSalesHistory';
-import { useTrendChoice } from '@/hooks/useTrendChoice';
+import { useSalesHistory } from '@/hooks/trends/useSalesHistory';
+import { useTrendChoice } from '@/hooks/trends/useTrendChoice';
 import { ChangeText } from './ChangeText';
 
 const BARS_HEIGHT = 56;

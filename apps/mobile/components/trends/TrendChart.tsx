@@ -8,7 +8,7 @@ import { TouchLayer } from '@/components/charts/TouchLayer';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { Card } from '@/components/ui/Card';
 import { useColours } from '@/hooks/useColours';
-import type { Choose } from '@/hooks/useTrendChoice';
+import type { Choose } from '@/hooks/trends/useTrendChoice';
 import type { LineKey, TrendChoice } from '@/store/trend-choices';
 import { CategoryLegend } from './CategoryLegend';
 import { CursorContext } from './cursor-context';

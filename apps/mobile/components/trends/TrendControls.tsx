@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Chip, ChipRow, type Choice } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stepper } from '@/components/ui/Stepper';
-import type { Choose } from '@/hooks/useTrendChoice';
-import type { SteppedPeriod } from '@/hooks/useTrendPeriod';
+import type { Choose } from '@/hooks/trends/useTrendChoice';
+import type { SteppedPeriod } from '@/hooks/trends/useTrendPeriod';
 import type { TrendChoice } from '@/store/trend-choices';
 import { CategoryDot } from './CategoryDot';
 

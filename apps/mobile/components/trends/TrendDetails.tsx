@@ -1,6 +1,6 @@
 import type { TrendPeriod } from '@insights/domain/trend-period';
 import { useDeferredValue, type ReactNode } from 'react';
-import type { Choose } from '@/hooks/useTrendChoice';
+import type { Choose } from '@/hooks/trends/useTrendChoice';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { TrendSummary } from './TrendSummary';
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ChipRow, type Choice } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import type { Choose } from '@/hooks/useTrendChoice';
+import type { Choose } from '@/hooks/trends/useTrendChoice';
 import { ChangeText } from './ChangeText';
 import { subjectOf } from './drawing';
 

@@ -1,7 +1,7 @@
 import type { Day } from '@insights/domain/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { buzz } from '@/lib/haptics';
+import { buzz } from '@/lib/device/haptics';
 
 interface DayCursor {
   /** Its place in the period; null while it is on none of these days. */

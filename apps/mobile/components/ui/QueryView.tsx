@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { problemOf } from '@/lib/api-error';
-import { deviceTimeZone } from '@/lib/locale';
+import { deviceTimeZone } from '@/lib/device/locale';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 import { StateMessage } from './StateMessage';

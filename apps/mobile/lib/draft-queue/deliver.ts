@@ -3,7 +3,7 @@ import { appliedRecordSchema, saveSchema, type DailyRecord } from '@insights/dom
 import { z } from 'zod';
 import type { Request } from '../api';
 import { ApiError } from '../api-error';
-import { recordPath, serverCopyIn } from '../record-api';
+import { recordPath, serverCopyIn } from '../records/record-api';
 import type { QueuedAction, Refusal } from './formats';
 
 export type Send = (request: Request) => Promise<unknown>;

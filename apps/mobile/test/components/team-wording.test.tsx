@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
-import { learnAccess, newsItems, withoutNews, type KnownAccess } from '@/lib/access-news';
-import { timeLeftLabel } from '@/lib/team-wording';
+import { learnAccess, newsItems, withoutNews, type KnownAccess } from '@/lib/team/access-news';
+import { timeLeftLabel } from '@/lib/team/team-wording';
 
 /** The list as the server would send it, from each company's name and the role there. */
 const listOf = (roles: Record<string, string>): any[] =>

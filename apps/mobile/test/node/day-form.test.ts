@@ -2,7 +2,7 @@ import { mapAmounts, sameFigures } from '@insights/domain/figures';
 import { MAX_AMOUNT } from '@insights/domain/money';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { figuresIn, firstUnreadable, formOf } from '@/lib/day-form';
+import { figuresIn, firstUnreadable, formOf } from '@/lib/records/day-form';
 
 const company = {
   categories: ['Retail', 'constructor', 'a.b[0]'],

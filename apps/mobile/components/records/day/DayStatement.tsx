@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useUsual } from '@/hooks/useUsual';
+import { useUsual } from '@/hooks/records/useUsual';
 import { SinceLastClose } from './SinceLastClose';
 
 const ODD_BADGES = {

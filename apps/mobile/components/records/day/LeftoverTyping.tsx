@@ -3,12 +3,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useTypedStart } from '@/hooks/useDays';
-import { useDrafts } from '@/hooks/useUnsent';
-import { figuresIn } from '@/lib/day-form';
+import { useTypedStart } from '@/hooks/records/useDays';
+import { useDrafts } from '@/hooks/records/useUnsent';
+import { figuresIn } from '@/lib/records/day-form';
 import type { DayState } from '@/lib/draft-queue/day-state';
 import { dayKey } from '@/lib/draft-queue/formats';
-import { deviceDecimalMark } from '@/lib/locale';
+import { deviceDecimalMark } from '@/lib/device/locale';
 import { Comparison } from '../Comparison';
 import { DiscardTyping } from '../DiscardTyping';
 

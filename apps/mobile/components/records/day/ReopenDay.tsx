@@ -5,7 +5,7 @@ import { reopenSchema, type DailyRecord } from '@insights/domain/schemas/records
 import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useDayDecisions } from '@/hooks/useDayDecisions';
+import { useDayDecisions } from '@/hooks/records/useDayDecisions';
 import { toast } from '@/lib/toast';
 import { ReasonButton } from '../ReasonButton';
 

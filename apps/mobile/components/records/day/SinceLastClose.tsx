@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useDayHistory } from '@/hooks/useRecords';
+import { useDayHistory } from '@/hooks/records/useRecords';
 import { Changes } from '../Comparison';
 
 /** The figures that the day was last closed with before this version. */

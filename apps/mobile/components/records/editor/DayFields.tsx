@@ -7,7 +7,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { figuresIn, firstUnreadable, noteProblem, salesFieldName } from '@/lib/day-form';
+import { figuresIn, firstUnreadable, noteProblem, salesFieldName } from '@/lib/records/day-form';
 import type { DayForm } from '@/lib/draft-queue/formats';
 import { AmountField, type FieldWiring } from './AmountField';
 

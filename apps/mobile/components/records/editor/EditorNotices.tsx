@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { DayFormState } from '@/hooks/useDayForm';
+import type { DayFormState } from '@/hooks/records/useDayForm';
 import type { DayState } from '@/lib/draft-queue/day-state';
 import { Changes } from '../Comparison';
 import { DiscardTyping } from '../DiscardTyping';

@@ -6,7 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Text } from '@/components/ui/Text';
-import { figuresIn, firstUnreadable } from '@/lib/day-form';
+import { figuresIn, firstUnreadable } from '@/lib/records/day-form';
 import type { DayForm } from '@/lib/draft-queue/formats';
 
 const TOTALS: (keyof Totals)[] = ['grossSales', 'netRevenue', 'ebitda', 'profitBeforeTax'];

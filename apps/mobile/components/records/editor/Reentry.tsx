@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { memo, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import type { DayFormState } from '@/hooks/useDayForm';
+import type { DayFormState } from '@/hooks/records/useDayForm';
 import { latestSave, type DayState } from '@/lib/draft-queue/day-state';
 import type { DayForm } from '@/lib/draft-queue/formats';
 import { DiscardTyping } from '../DiscardTyping';

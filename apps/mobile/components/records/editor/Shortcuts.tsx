@@ -4,8 +4,8 @@ import type { PastDay } from '@insights/domain/usual';
 import { useFormikContext } from 'formik';
 import { memo, useCallback, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import type { ChangeForm } from '@/hooks/useDayForm';
-import { costsToCopy, hasNoAmounts, withNoTrading } from '@/lib/day-form';
+import type { ChangeForm } from '@/hooks/records/useDayForm';
+import { costsToCopy, hasNoAmounts, withNoTrading } from '@/lib/records/day-form';
 import type { DayForm } from '@/lib/draft-queue/formats';
 import { toast } from '@/lib/toast';
 

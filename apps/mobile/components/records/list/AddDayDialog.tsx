@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useMonthDays } from '@/hooks/useDays';
-import { statusesOf } from '@/lib/month-view';
+import { useMonthDays } from '@/hooks/records/useDays';
+import { statusesOf } from '@/lib/records/month-view';
 import { MonthCalendar } from '../MonthCalendar';
 import { MonthStepper } from '../MonthStepper';
 

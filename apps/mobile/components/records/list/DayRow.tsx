@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
-import { useTypedStart } from '@/hooks/useDays';
+import { useTypedStart } from '@/hooks/records/useDays';
 import type { DayStatus } from '@/lib/draft-queue/day-state';
 import { STATUSES } from '../statuses';
 

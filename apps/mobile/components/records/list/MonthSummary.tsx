@@ -8,7 +8,7 @@ import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { closedTotals } from '@/lib/month-view';
+import { closedTotals } from '@/lib/records/month-view';
 
 const BELOW_SALES = ['netRevenue', 'ebitda', 'profitBeforeTax'] as const;
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import type { CloseResult } from '@/hooks/useDayDecisions';
+import type { CloseResult } from '@/hooks/records/useDayDecisions';
 import { Changes, type Ledger } from '../Comparison';
 import { STATUSES } from '../statuses';
 

@@ -15,7 +15,7 @@ import { Tick } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useUsual } from '@/hooks/useUsual';
+import { useUsual } from '@/hooks/records/useUsual';
 
 interface ReviewRowProps {
   record: DailyRecord;

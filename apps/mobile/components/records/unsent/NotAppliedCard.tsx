@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { useDrafts } from '@/hooks/useUnsent';
+import { useDrafts } from '@/hooks/records/useUnsent';
 import type { QueuedAction } from '@/lib/draft-queue/formats';
 import { SAVE_REFUSED } from '@/lib/draft-queue/uploader';
 import { toast } from '@/lib/toast';

@@ -1,7 +1,7 @@
 import type { Day } from '@insights/domain/calendar';
 import type { PastDay } from '@insights/domain/usual';
 import { useMemo } from 'react';
-import { hasDailyCosts } from '@/lib/day-form';
+import { hasDailyCosts } from '@/lib/records/day-form';
 import { isPending } from '@/lib/draft-queue/formats';
 import { useQueuedActions } from './useUnsent';
 

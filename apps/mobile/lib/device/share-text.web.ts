@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { toast } from './toast';
+import { toast } from '../toast';
 
 /** Most computers' browsers have no share sheet, so there the text is copied. */
 export async function shareText(text: string): Promise<void> {

@@ -19,7 +19,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { ask, send } from '@/lib/api';
-import { useCompanies } from './useCompanies';
+import { useCompanies } from '../useCompanies';
 
 const TEAM_KEY = ['team'];
 const RELOAD_EVERY_MS = 30_000;

@@ -4,7 +4,7 @@ import { AMOUNT_FIELDS, mapAmounts, type Figures } from '@insights/domain/figure
 import type { Money } from '@insights/domain/money';
 import { parseAmount, spellAmount, type DecimalMark } from '@insights/domain/money-parse';
 import { noteSchema } from '@insights/domain/schemas/records';
-import type { DayForm } from './draft-queue/formats';
+import type { DayForm } from '../draft-queue/formats';
 
 /** Those that tend to repeat from day to day, which returns and taxes do not. */
 const DAILY_COSTS = ['directCost', 'operatingExpense', 'consumption', 'interest', 'depreciation'] as const;

@@ -2,7 +2,7 @@ import type { Day } from '@insights/domain/calendar';
 import { grossSalesOf, mapAmounts, totalsFrom, type Totals } from '@insights/domain/figures';
 import { sum, type Money } from '@insights/domain/money';
 import type { DailyRecord } from '@insights/domain/schemas/records';
-import { copyOnShow, latestSave, statusOf, type DayState, type DayStatus } from './draft-queue/day-state';
+import { copyOnShow, latestSave, statusOf, type DayState, type DayStatus } from '../draft-queue/day-state';
 
 /** A day is called missing only once it has come, and only in a month that has been read from the server. */
 export function statusesOf(days: readonly DayState[], today: Day, monthIsKnown: boolean): Map<Day, DayStatus> {

@@ -6,7 +6,7 @@ import { pushChannel } from '@/lib/push/channel';
 import { useLock } from '@/store/lock';
 import { askPushPermission, readPushPermission, usePushPermission } from '@/store/push-permission';
 import { useSession } from '@/store/session';
-import { useActiveCompanyIfAny } from './useActiveCompany';
+import { useActiveCompanyIfAny } from '../useActiveCompany';
 import { useNotificationPolling } from './useNotifications';
 import { usePushArrivals } from './usePushArrivals';
 import { useReminders } from './useReminders';

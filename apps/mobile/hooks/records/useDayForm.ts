@@ -3,10 +3,10 @@ import type { DecimalMark } from '@insights/domain/money-parse';
 import type { Company } from '@insights/domain/schemas/companies';
 import type { FormikProps } from 'formik';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { fitToCompany, formOf, sameText } from '@/lib/day-form';
+import { fitToCompany, formOf, sameText } from '@/lib/records/day-form';
 import { copyOnShow, type DayState } from '@/lib/draft-queue/day-state';
 import { dayKey, type DayCopy, type DayForm } from '@/lib/draft-queue/formats';
-import { deviceDecimalMark } from '@/lib/locale';
+import { deviceDecimalMark } from '@/lib/device/locale';
 import { useTypedStart } from './useDays';
 import { useDrafts } from './useUnsent';
 

@@ -1,7 +1,7 @@
 import { monthOf, type Day, type Month } from '@insights/domain/calendar';
 import type { DailyRecord } from '@insights/domain/schemas/records';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { companyKey } from './query-cache';
+import { companyKey } from '../query-cache';
 
 export const monthKey = (companyId: string, month: Month): QueryKey => companyKey(companyId, 'records', month);
 export const reviewKey = (companyId: string): QueryKey => companyKey(companyId, 'review');

@@ -4,8 +4,8 @@ import { useEffect, useRef } from 'react';
 import { companyPath, onContact, type Contact } from '@/lib/api';
 import { companyKey } from '@/lib/query-cache';
 import { noteCompanies } from '@/store/access-news';
-import { cachedCompanies, COMPANIES_KEY } from './useCompanies';
-import { useUser } from './useUser';
+import { cachedCompanies, COMPANIES_KEY } from '../useCompanies';
+import { useUser } from '../useUser';
 
 /** A refusal or another role reloads the list at once. Any other reply reloads it if it has aged. */
 function checkAccess(client: QueryClient, { path, status, companyRole }: Contact): void {

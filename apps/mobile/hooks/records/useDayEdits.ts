@@ -4,8 +4,8 @@ import type { Company } from '@insights/domain/schemas/companies';
 import { useQueryClient } from '@tanstack/react-query';
 import { copyOnShow, statusOf, type DayState } from '@/lib/draft-queue/day-state';
 import { dayKey, dayKeyOf, isPending, type Base, type DayCopy, type QueuedAction } from '@/lib/draft-queue/formats';
-import { changeSince } from '@/lib/record-api';
-import { cacheIfNewer } from '@/lib/record-cache';
+import { changeSince } from '@/lib/records/record-api';
+import { cacheIfNewer } from '@/lib/records/record-cache';
 import { CLOSING_NEEDS_CONNECTION, closeFailureOf, useDayDecisions, type DayFailure } from './useDayDecisions';
 import { useDrafts } from './useUnsent';
 

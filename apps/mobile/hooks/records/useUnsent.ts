@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { dayKeyOf, isPending, type QueuedAction } from '@/lib/draft-queue/formats';
 import { draftsOf, type Drafts } from '@/store/drafts';
-import { useUser } from './useUser';
+import { useUser } from '../useUser';
 
 export function useDrafts(): Drafts {
   return draftsOf(useUser().id);

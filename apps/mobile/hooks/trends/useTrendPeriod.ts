@@ -5,7 +5,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { TrendChoice } from '@/store/trend-choices';
 import { useSalesHistory } from './useSalesHistory';
-import { useToday } from './useToday';
+import { useToday } from '../useToday';
 
 export interface SteppedPeriod {
   query: UseQueryResult<SalesHistory>;

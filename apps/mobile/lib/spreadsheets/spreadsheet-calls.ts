@@ -7,9 +7,9 @@ import {
   type ImportQuery,
   type ImportReport,
 } from '@insights/domain/schemas/spreadsheets';
-import { ask, companyPath, send } from './api';
-import { shareFile } from './files';
-import type { PickedFile } from './pick-file';
+import { ask, companyPath, send } from '../api';
+import { shareFile } from '../device/files';
+import type { PickedFile } from '../device/pick-file';
 
 /** Ten megabytes take minutes on a weak signal. */
 const FILE_TIMEOUT_MS = 5 * 60_000;

@@ -3,9 +3,9 @@ import { recordSchema, type DailyRecord } from '@insights/domain/schemas/records
 import { useQueryClient } from '@tanstack/react-query';
 import { ask } from '@/lib/api';
 import { problemOf } from '@/lib/api-error';
-import { isUnreachable, recordPath, serverCopyIn } from '@/lib/record-api';
-import { cacheDay } from '@/lib/record-cache';
-import { refreshCompany } from './useCompanies';
+import { isUnreachable, recordPath, serverCopyIn } from '@/lib/records/record-api';
+import { cacheDay } from '@/lib/records/record-cache';
+import { refreshCompany } from '../useCompanies';
 
 /** A day at the version that the owner saw. */
 export interface SeenDay {

@@ -7,7 +7,7 @@ import { navigationRef } from '@/lib/navigation';
 import type { Subject } from '@/lib/push/push-channel';
 import { toast } from '@/lib/toast';
 import { setActiveCompany } from '@/store/device';
-import { cachedCompanies, COMPANIES_KEY, refreshCompany } from './useCompanies';
+import { cachedCompanies, COMPANIES_KEY, refreshCompany } from '../useCompanies';
 import { markRead } from './useNotifications';
 
 function wayTo({ type, date }: Subject): NavigationAction {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { changeTrendChoice, FIRST_CHOICE, useTrendChoices, type TrendChoice } from '@/store/trend-choices';
-import { useUser } from './useUser';
+import { useUser } from '../useUser';
 
 export type Choose = (change: Partial<TrendChoice>) => void;
 

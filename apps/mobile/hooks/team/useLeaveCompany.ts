@@ -2,8 +2,8 @@ import type { CompanyList } from '@insights/domain/schemas/companies';
 import { useQueryClient } from '@tanstack/react-query';
 import { companyPath, send } from '@/lib/api';
 import { forgetCompany } from '@/store/access-news';
-import { COMPANIES_KEY } from './useCompanies';
-import { useUser } from './useUser';
+import { COMPANIES_KEY } from '../useCompanies';
+import { useUser } from '../useUser';
 
 export function useLeaveCompany(): (companyId: string) => Promise<void> {
   const client = useQueryClient();

@@ -1,6 +1,6 @@
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@insights/domain/schemas/spreadsheets';
 import { getDocumentAsync } from 'expo-document-picker';
-import { ApiError } from './api-error';
+import { ApiError } from '../api-error';
 import { bytesOf, SPREADSHEET_TYPES } from './files';
 
 export interface PickedFile {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { hasBiometrics } from '@/lib/biometrics';
+import { hasBiometrics } from '@/lib/device/biometrics';
 
 export function useHasBiometrics(): boolean {
   const [available, setAvailable] = useState(false);

@@ -4,12 +4,12 @@ import { useEffect } from 'react';
 import { send } from '@/lib/api';
 import { ApiError } from '@/lib/api-error';
 import type { Send } from '@/lib/draft-queue/deliver';
-import { cacheDay } from '@/lib/record-cache';
+import { cacheDay } from '@/lib/records/record-cache';
 import { toast } from '@/lib/toast';
 import { draftsOf } from '@/store/drafts';
 import { useSession } from '@/store/session';
-import { refreshCompany } from './useCompanies';
-import { useUser } from './useUser';
+import { refreshCompany } from '../useCompanies';
+import { useUser } from '../useUser';
 
 /** Names the token itself, so that a queue can never leave under whoever signs in next. */
 function sendAs(userId: string): Send {

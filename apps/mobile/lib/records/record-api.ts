@@ -1,8 +1,8 @@
 import type { Day } from '@insights/domain/calendar';
 import { draftConflict, RECORD_CONFLICTS } from '@insights/domain/record-rules';
 import { recordConflictSchema, recordSchema, type DailyRecord } from '@insights/domain/schemas/records';
-import { ask, companyPath } from './api';
-import { ApiError } from './api-error';
+import { ask, companyPath } from '../api';
+import { ApiError } from '../api-error';
 
 export function recordPath(companyId: string, date: Day, rest = ''): string {
   return companyPath(companyId, `/records/${date}${rest}`);

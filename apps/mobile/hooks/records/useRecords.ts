@@ -7,8 +7,8 @@ import { useQueries, useQuery, useQueryClient, type UseQueryOptions, type UseQue
 import { useCallback } from 'react';
 import { ask, companyPath } from '@/lib/api';
 import { companyKey } from '@/lib/query-cache';
-import { recordPath } from '@/lib/record-api';
-import { cacheIfNewer, monthKey, reviewKey } from '@/lib/record-cache';
+import { recordPath } from '@/lib/records/record-api';
+import { cacheIfNewer, monthKey, reviewKey } from '@/lib/records/record-cache';
 
 export type RecordsQuery = UseQueryResult<DailyRecord[]>;
 export type Freshness = Pick<UseQueryOptions<DailyRecord[]>, 'refetchOnMount' | 'subscribed'>;

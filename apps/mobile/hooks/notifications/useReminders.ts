@@ -7,10 +7,10 @@ import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { pushChannel } from '@/lib/push/channel';
 import { planReminders, type RemindedCompany } from '@/lib/push/reminder-plan';
 import { serverNow, useDevice } from '@/store/device';
-import { useCompanies } from './useCompanies';
+import { useCompanies } from '../useCompanies';
 import { prefsQuery } from './useNotificationPrefs';
-import { monthQuery } from './useRecords';
-import { usePendingSaves } from './useUnsent';
+import { monthQuery } from '../records/useRecords';
+import { usePendingSaves } from '../records/useUnsent';
 
 const todayOf = ({ timeZone }: Company): Day => todayIn(timeZone, serverNow());
 

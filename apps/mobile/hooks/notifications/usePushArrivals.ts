@@ -5,7 +5,7 @@ import { navigationRef } from '@/lib/navigation';
 import { pushChannel } from '@/lib/push/channel';
 import type { Subject } from '@/lib/push/push-channel';
 import { useLock } from '@/store/lock';
-import { refreshCompany } from './useCompanies';
+import { refreshCompany } from '../useCompanies';
 import { refreshNotifications } from './useNotifications';
 import { useOpenSubject } from './useOpenSubject';
 
