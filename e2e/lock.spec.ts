@@ -27,7 +27,7 @@ test('five wrong PINs, counted across restarts, clear the session (acceptance ch
 
   await expect(text(page, 'The PIN was wrong 5 times')).toBeVisible();
   await expect.poll(() => owner.status('GET', '/companies')).toBe(401);
-  expect(await storedValues(page)).not.toMatch(new RegExp(`${owner.token}|864200|pinHash|Sample Traders`));
+  await expect.poll(() => storedValues(page)).not.toMatch(new RegExp(`${owner.token}|864200|pinHash|Sample Traders`));
 
   await signInWithCode(page, server, 'owner@example.com');
   await choosePin(page, '4321');
@@ -98,4 +98,18 @@ test('a token that the server no longer knows leads to sign-in, and then to the 
   await text(page, 'Enter your PIN').waitFor();
   await typePin(page);
   await expect(kpi(page, 'MTD sales')).toBeVisible();
+});
+
+test('a lockout without signal reaches the server later, even after a restart', async ({ server, owner, openApp }) => {
+  const page = await openApp(owner);
+  server.switches.offline = true;
+  await page.reload();
+  await typePin(page, '0000'.repeat(5));
+  await expect(text(page, 'The PIN was wrong 5 times')).toBeVisible();
+  await page.reload();
+  await button(page, 'Send code').waitFor();
+
+  server.switches.offline = false;
+  await expect.poll(() => owner.status('GET', '/companies')).toBe(401);
+  await expect.poll(() => storedValues(page)).not.toContain(owner.token);
 });

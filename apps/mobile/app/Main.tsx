@@ -4,7 +4,7 @@ import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeProviders } from '@/components/ui/ThemeProviders';
 import { useServerWatch } from '@/hooks/useServerWatch';
 import { eraseSharedFiles } from '@/lib/device/files';
-import { useLock } from '@/store/lock';
+import { useIsLocked, useLock } from '@/store/lock';
 import { useSession } from '@/store/session';
 import { NameScreen } from './access/NameScreen';
 import { PinSetupScreen } from './access/PinSetupScreen';
@@ -24,12 +24,17 @@ function CurrentStep(): ReactNode {
   return <UserScope key={user.id} user={user} />;
 }
 
+/** At a cold start this mounts after the dark unlock screen, and so would overrule it. */
+function AppStatusBar(): ReactNode {
+  return <StatusBar style={useIsLocked() ? 'light' : 'auto'} />;
+}
+
 export default function Main(): ReactNode {
   useServerWatch();
   return (
     <KeyboardProvider>
       <ThemeProviders>
-        <StatusBar style="auto" />
+        <AppStatusBar />
         <CurrentStep />
       </ThemeProviders>
     </KeyboardProvider>

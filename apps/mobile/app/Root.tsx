@@ -2,8 +2,7 @@ import { lazy, startTransition, Suspense, useEffect, useState, type ReactNode } 
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAutoLock } from '@/hooks/lock/useAutoLock';
-import { useLock } from '@/store/lock';
-import { useSession } from '@/store/session';
+import { useIsLocked } from '@/store/lock';
 import { UnlockScreen } from './access/UnlockScreen';
 
 // The only split in the bundle: with a second, what the two share would be loaded before the keypad.
@@ -11,8 +10,7 @@ const Main = lazy(() => import('./Main'));
 
 /** Shows the keypad first, and builds the rest of the app out of sight while the PIN is typed. */
 export function Root(): ReactNode {
-  const signedIn = useSession((state) => state.session !== null);
-  const locked = useLock((state) => state.lock !== null && !state.unlocked) && signedIn;
+  const locked = useIsLocked();
   const [mainWanted, setMainWanted] = useState(!locked);
   useAutoLock();
 

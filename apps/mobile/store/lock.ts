@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { PIN_TRIES } from '@/constants/config';
 import { hashPin } from '@/lib/pin';
 import { secureStorage } from '@/lib/device/secure-storage';
-import { endSession } from './session';
+import { endSession, useSession } from './session';
 
 export interface DeviceLock {
   userId: string;
@@ -28,6 +28,12 @@ export const useLock = create<LockState>()(
     partialize: ({ lock }) => ({ lock }),
   }),
 );
+
+/** Whether the unlock screen covers the app. */
+export function useIsLocked(): boolean {
+  const signedIn = useSession((state) => state.session !== null);
+  return useLock((state) => state.lock !== null && !state.unlocked) && signedIn;
+}
 
 function changeLock(change: Partial<DeviceLock>): void {
   useLock.setState(({ lock }) => ({ lock: lock && { ...lock, ...change } }));

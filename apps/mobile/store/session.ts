@@ -9,7 +9,7 @@ interface SessionState {
   session: Session | null;
   /** Why the user is back at sign-in, when it was not their choice. */
   endedBecause: string | null;
-  /** Erased from the device already, and held in memory until the server has heard. */
+  /** Kept only until the server has heard of the sign-out, or its pushes to this phone would go on. */
   tokenToRevoke: string | null;
 }
 
@@ -18,7 +18,7 @@ export const useSession = create<SessionState>()(
     name: 'session',
     version: 1,
     storage: createJSONStorage(() => secureStorage),
-    partialize: ({ session }) => ({ session }),
+    partialize: ({ session, tokenToRevoke }) => ({ session, tokenToRevoke }),
   }),
 );
 
@@ -32,10 +32,10 @@ export function updateUser(user: User): void {
 
 /** Erases the token and the cached figures. Unsent drafts stay, for the same user's next sign-in. */
 export function endSession(because: string | null = null): void {
-  useSession.setState(({ session }) => ({
+  useSession.setState(({ session, tokenToRevoke }) => ({
     session: null,
     endedBecause: because,
-    tokenToRevoke: session?.token ?? null,
+    tokenToRevoke: session?.token ?? tokenToRevoke,
   }));
   void eraseCache();
   forgetAddress();

@@ -45,6 +45,8 @@ export function TeamList({ rows, companies, within, header, footer, onRefresh }:
         maxToRenderPerBatch={2}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerClassName={BODY_SPACING}
         ListHeaderComponent={header}

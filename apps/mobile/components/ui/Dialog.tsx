@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
@@ -13,17 +14,6 @@ interface DialogProps {
   children: ReactNode;
 }
 
-function useAndroidBack(onBack: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onBack]);
-}
-
 /**
  * A short sheet over the bottom of the screen, shown while it is mounted. It is no native modal, since one of those
  * would stay above the lock screen. Its children are drawn outside the screen, so pass them what they need as props.
@@ -31,6 +21,8 @@ function useAndroidBack(onBack: () => void): void {
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   useAndroidBack(onClose);
+  // A tap on a button leaves the keyboard up, typing into a field that this covers.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + 48 }]}>

@@ -43,7 +43,7 @@ async function fetchAndShare(
 ): Promise<void> {
   const path = companyPath(company.id, route);
   const bytes = await send({ path, params, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS });
-  const name = [...company.name.replace(/[\s\\/:*?"<>|#%.]+/g, ' ')].slice(0, LONGEST_NAME).join('');
+  const name = [...company.name.replace(/[\s\\/:*?"<>|#%.[\]]+/g, ' ')].slice(0, LONGEST_NAME).join('');
   await shareFile(`${name} ${title}`.trim(), params.format, bytes as ArrayBuffer);
 }
 

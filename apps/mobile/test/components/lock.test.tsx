@@ -99,8 +99,8 @@ describe('wrong PINs', () => {
     await typePin('4444');
 
     await screen.findByRole('button', { name: 'Send code' });
-    expect([...phone.keychain.values()].join()).not.toMatch(new RegExp(`${owner.token}|pinHash`));
     await waitFor(async () => expect(await owner.status('GET', '/me')).toBe(401));
+    await waitFor(() => expect([...phone.keychain.values()].join()).not.toMatch(new RegExp(`${owner.token}|pinHash`)));
   });
 
   test('are forgotten after the right one', async () => {
