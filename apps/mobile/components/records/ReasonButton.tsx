@@ -3,7 +3,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldProps } from '@/components/ui/Field';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useForm } from '@/hooks/useForm';
 import { textField } from '@/lib/forms';
@@ -17,6 +17,16 @@ interface ReasonButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress
   onConfirm: (reason: string, saveId: string) => Promise<void>;
   /** What the user should know before going on. */
   children: ReactNode;
+}
+
+/** Holds its own text, since a dialog passes props on one commit late, and a phone's input would jump back meanwhile. */
+function ReasonField({ value, onChangeText, ...field }: FieldProps): ReactNode {
+  const [text, setText] = useState(value);
+  const change = (typed: string): void => {
+    setText(typed);
+    onChangeText?.(typed);
+  };
+  return <Field multiline autoFocus {...field} value={text} onChangeText={change} />;
 }
 
 /** A button that asks why before it acts. What was typed stays when its dialog is dismissed or the call fails. */
@@ -45,7 +55,7 @@ export function ReasonButton({
       {open && (
         <Dialog title={title} onClose={() => setOpen(false)}>
           {children}
-          <Field multiline autoFocus label={fieldLabel} {...textField(form, 'reason')} />
+          <ReasonField label={fieldLabel} {...textField(form, 'reason')} />
           <SubmitButton form={form} label={confirmLabel} />
         </Dialog>
       )}
