@@ -1,6 +1,6 @@
 import { monthOf, type Day, type Month } from '@insights/domain/calendar';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AddDayDialog } from '@/components/records/list/AddDayDialog';
 import { DailyMenu } from '@/components/records/list/DailyMenu';
@@ -11,6 +11,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
 import { useToday } from '@/hooks/useToday';
+
+// A change of month leaves these as they are.
+const AddRecord = memo(AddButton);
+const ViewSwitch = memo(IconButton);
 
 function CompanyDays(): ReactNode {
   const navigation = useNavigation();
@@ -25,6 +29,8 @@ function CompanyDays(): ReactNode {
 
   const showMonth = (chosen: Month): void => setEarlierMonth(chosen === monthOf(today) ? null : chosen);
   const openDay = useCallback((date: Day) => navigation.navigate('Record', { date }), [navigation]);
+  const switchView = useCallback(() => setAsCalendar((was) => !was), []);
+  const startAdding = useCallback(() => setAdding(true), []);
   const addDay = (date: Day): void => {
     setAdding(false);
     showMonth(monthOf(date));
@@ -38,15 +44,15 @@ function CompanyDays(): ReactNode {
         <View className="flex-1">
           <MonthStepper {...monthChoice} />
         </View>
-        <IconButton
+        <ViewSwitch
           bare
           icon={asCalendar ? 'view-list' : 'calendar-month'}
           label={asCalendar ? 'Show as a list' : 'Show as a calendar'}
-          onPress={() => setAsCalendar(!asCalendar)}
+          onPress={switchView}
         />
       </View>
       <MonthList month={month} today={today} asCalendar={asCalendar} onOpen={openDay} />
-      {canEdit && <AddButton label="Add record" onPress={() => setAdding(true)} />}
+      {canEdit && <AddRecord label="Add record" onPress={startAdding} />}
       {adding && (
         <AddDayDialog
           companyId={company.id}

@@ -15,13 +15,15 @@ export interface Edit {
   replaces: string[];
 }
 
-/** Each resolves with what went wrong, or with nothing once it is done. */
+/** Each resolves with what went wrong, or with nothing once it is done and has called `onDone`. */
 export interface DayEdits {
   save: (edit: Edit) => Promise<DayFailure | undefined>;
   submit: (edit: Edit) => Promise<DayFailure | undefined>;
   close: (edit: Edit) => Promise<DayFailure | undefined>;
   remove: () => Promise<DayFailure | undefined>;
 }
+
+type Kinds = QueuedAction['kind'][];
 
 const DISK_REFUSED = {
   problem: 'This phone could not store the day. Your figures are still here: free some space and try again.',
@@ -30,7 +32,7 @@ const NOT_UPLOADED = { problem: `${CLOSING_NEEDS_CONNECTION} The draft is on thi
 const NOT_APPLIED = { problem: 'Your figures were not applied, so the day was not closed.' };
 
 /** What the editor does with a day. `start` is the copy that the form is an edit of. */
-export function useDayEdits(company: Company, day: DayState, start: DayCopy): DayEdits {
+export function useDayEdits(company: Company, day: DayState, start: DayCopy, onDone: () => void): DayEdits {
   const client = useQueryClient();
   const { queue, uploader, typed } = useDrafts();
   const decisions = useDayDecisions(company.id);
@@ -43,24 +45,38 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy): Da
     );
   const hasPending = (): boolean => queue.actions.some((action) => isPending(action) && dayKeyOf(action) === key);
 
-  async function finish({ replaces }: Edit): Promise<undefined> {
+  const dropTyping = (): void => typed.drop(key);
+
+  function leave(): void {
+    dropTyping();
+    onDone();
+  }
+
+  async function discardReplaced({ replaces }: Edit): Promise<void> {
     // Should this fail, the refused copy stays on show and can be discarded by hand.
     if (replaces.length > 0) await queue.discard(replaces).catch(() => undefined);
-    typed.drop(key);
+  }
+
+  async function finish(edit: Edit): Promise<undefined> {
+    await discardReplaced(edit);
+    leave();
   }
 
   /** Gives the base for what follows, or nothing if the disk refused. */
-  async function enqueue(kinds: QueuedAction['kind'][], edit: Edit, base = start.base): Promise<Base | undefined> {
+  async function enqueue(kinds: Kinds, edit: Edit, base: Base, onQueued: () => void): Promise<Base | undefined> {
     const next = await queue
-      .add({ kinds, company, date: day.date, figures: edit.figures, base })
+      .add({ kinds, company, date: day.date, figures: edit.figures, base }, onQueued)
       .catch(() => undefined);
     if (!next) return undefined;
-    await finish(edit);
+    await discardReplaced(edit);
     void uploader.run();
     return next;
   }
 
-  const failureOf = (queued: Base | undefined): DayFailure | undefined => (queued ? undefined : DISK_REFUSED);
+  /** Leaves as the edit is queued, so the editor is not drawn again on its way out. */
+  async function enqueueAndLeave(kinds: Kinds, edit: Edit, base = start.base): Promise<DayFailure | undefined> {
+    return (await enqueue(kinds, edit, base, leave)) ? undefined : DISK_REFUSED;
+  }
 
   async function saveAndClose(edit: Edit): Promise<DayFailure | undefined> {
     if (hasPending()) await uploader.run();
@@ -74,7 +90,7 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy): Da
         cacheIfNewer(client, change.record);
         return { problem: change.problem, changedTo: change.record };
       }
-      const saved = await enqueue(['save'], edit);
+      const saved = await enqueue(['save'], edit, start.base, dropTyping);
       if (!saved) return DISK_REFUSED;
       await uploader.run();
       seen = queue.resolve(saved);
@@ -86,16 +102,18 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy): Da
   }
 
   return {
-    save: (edit) => (isChange(edit) ? enqueue(['save'], edit).then(failureOf) : finish(edit)),
+    save: (edit) => (isChange(edit) ? enqueueAndLeave(['save'], edit) : finish(edit)),
     submit(edit) {
-      if (isChange(edit)) return enqueue(['save', 'submit'], edit).then(failureOf);
+      if (isChange(edit)) return enqueueAndLeave(['save', 'submit'], edit);
       const submitted = statusOf(day) === 'ready' || day.pending.at(-1)?.kind === 'submit';
-      return submitted ? finish(edit) : enqueue(['submit'], edit).then(failureOf);
+      return submitted ? finish(edit) : enqueueAndLeave(['submit'], edit);
     },
     close: (edit) => saveAndClose(edit).catch(closeFailureOf),
     async remove() {
       const { figures, base } = start.figures ? start : copyOnShow(day);
-      return figures ? enqueue(['delete'], { figures, replaces: [] }, base).then(failureOf) : undefined;
+      if (figures) return enqueueAndLeave(['delete'], { figures, replaces: [] }, base);
+      onDone();
+      return undefined;
     },
   };
 }

@@ -38,7 +38,7 @@ interface EditorParts {
 
 /** Joins the editor's buttons to one form: checks it, does what was pressed, and says how that went. */
 export function useEditorActions({ company, day, form, focus, onDone }: EditorParts): EditorActions {
-  const edits = useDayEdits(company, day, form.start);
+  const edits = useDayEdits(company, day, form.start, onDone);
   const pressed = useRef<Intent | null>(null);
   const [busy, setBusy] = useState<Intent | null>(null);
   const [problem, setProblem] = useState<string>();
@@ -67,7 +67,6 @@ export function useEditorActions({ company, day, form, focus, onDone }: EditorPa
     const fault = await run(intent, values);
     buzz(fault === undefined ? 'success' : 'error');
     if (fault === undefined) {
-      onDone();
       const later = onlineManager.isOnline() ? '' : ' on this phone. It uploads when you are back online.';
       return toast.done(`${dayLabel(day.date, 'short')} ${DONE[intent]}${later}`);
     }

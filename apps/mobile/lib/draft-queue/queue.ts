@@ -44,8 +44,12 @@ export class DraftQueue {
     return this.change(async () => undefined);
   }
 
-  /** Gives the base for whatever follows. If the disk refuses, this rejects and none of the edit is queued. */
-  add({ kinds, company: { id, name, currency, timeZone }, base: seen, ...day }: DayEdit): Promise<Base> {
+  /**
+   * Gives the base for whatever follows. If the disk refuses, this rejects and none of the edit is queued.
+   * `onQueued` runs in the same tick as the change of `state`, so that React draws what both do in one pass.
+   */
+  add({ kinds, company, base: seen, ...day }: DayEdit, onQueued?: () => void): Promise<Base> {
+    const { id, name, currency, timeZone } = company;
     const editedAt = new Date(this.parts.now()).toISOString();
     const shared = { format: 1 as const, company: { id, name, currency, timeZone }, ...day, editedAt, refusal: null };
     return this.change(async () => {
@@ -58,6 +62,7 @@ export class DraftQueue {
       });
       await this.putAllOrNone(added);
       this.state.setState({ actions: [...this.actions, ...added] });
+      onQueued?.();
       return base;
     });
   }

@@ -71,21 +71,23 @@ export function AmountFields({ group, company, past, wiring }: FieldsProps & { g
   const unreadable = submitCount > 0 ? firstUnreadable(values, wiring.mark) : undefined;
   const firstCost = fields.findIndex(({ name }) => name === 'directCost');
   const returnsExceedSales = group === 'sales' && totalsOf(figuresIn(values, wiring.mark)).netRevenue < 0;
+  const [from, to] = group === 'sales' ? [0, firstCost] : [firstCost, fields.length];
 
-  const all = fields.map(({ name, line, text }, index) => (
-    <AmountField
-      key={line.key}
-      name={name}
-      label={line.label}
-      text={text}
-      next={fields[index + 1]?.name ?? NOTE}
-      norm={norms.get(line.key)}
-      warning={name === 'returns' && returnsExceedSales ? 'Returns are more than the sales.' : undefined}
-      blocksSave={name === unreadable}
-      wiring={wiring}
-    />
-  ));
-  return group === 'sales' ? all.slice(0, firstCost) : all.slice(firstCost);
+  return fields
+    .slice(from, to)
+    .map(({ name, line, text }, index) => (
+      <AmountField
+        key={line.key}
+        name={name}
+        label={line.label}
+        text={text}
+        next={fields[from + index + 1]?.name ?? NOTE}
+        norm={norms.get(line.key)}
+        warning={name === 'returns' && returnsExceedSales ? 'Returns are more than the sales.' : undefined}
+        blocksSave={name === unreadable}
+        wiring={wiring}
+      />
+    ));
 }
 
 export function Note({ wiring }: { wiring: FieldWiring }): ReactNode {

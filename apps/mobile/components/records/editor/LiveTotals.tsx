@@ -1,8 +1,7 @@
 import { TOTAL_LABELS, totalsOf, type Totals } from '@insights/domain/figures';
-import type { Money } from '@insights/domain/money';
 import type { DecimalMark } from '@insights/domain/money-parse';
 import { useFormikContext } from 'formik';
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, use, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Text } from '@/components/ui/Text';
@@ -14,29 +13,34 @@ const TOTALS: (keyof Totals)[] = ['grossSales', 'netRevenue', 'ebitda', 'profitB
 /** The strip shares the screen with the keyboard, so it grows less than other text. */
 const LARGEST_SCALE = 1.3;
 
-interface TotalProps {
-  label: string;
-  amount: Money | undefined;
-  currency: string;
+const TotalsContext = createContext<Totals | undefined>(undefined);
+
+function Figure({ total, currency }: { total: keyof Totals; currency: string }): ReactNode {
+  const amount = use(TotalsContext)?.[total];
+  if (amount === undefined) return <Text variant="label">–</Text>;
+  return (
+    <Amount
+      variant="label"
+      maxFontSizeMultiplier={LARGEST_SCALE}
+      className="font-bold"
+      amount={amount}
+      currency={currency}
+    />
+  );
 }
 
-const Total = memo(function Total({ label, amount, currency }: TotalProps): ReactNode {
+/** A keystroke passes this by, and redraws the figures alone. */
+const Strip = memo(function Strip({ currency }: { currency: string }): ReactNode {
   return (
-    <View accessible testID={`total ${label}`} className="grow">
-      <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE} className="text-ink">
-        {label}
-      </Text>
-      {amount === undefined ? (
-        <Text variant="label">–</Text>
-      ) : (
-        <Amount
-          variant="label"
-          maxFontSizeMultiplier={LARGEST_SCALE}
-          className="font-bold"
-          amount={amount}
-          currency={currency}
-        />
-      )}
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1 rounded-xl bg-quiet px-3 py-2">
+      {TOTALS.map((total) => (
+        <View key={total} accessible testID={`total ${TOTAL_LABELS[total]}`} className="grow">
+          <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE} className="text-ink">
+            {TOTAL_LABELS[total]}
+          </Text>
+          <Figure total={total} currency={currency} />
+        </View>
+      ))}
     </View>
   );
 });
@@ -44,12 +48,13 @@ const Total = memo(function Total({ label, amount, currency }: TotalProps): Reac
 /** Blank while an amount cannot be read, since a total without it would be wrong. */
 export function LiveTotals({ currency, mark }: { currency: string; mark: DecimalMark }): ReactNode {
   const { values } = useFormikContext<DayForm>();
-  const totals = firstUnreadable(values, mark) === undefined ? totalsOf(figuresIn(values, mark)) : undefined;
+  const totals = useMemo(
+    () => (firstUnreadable(values, mark) === undefined ? totalsOf(figuresIn(values, mark)) : undefined),
+    [values, mark],
+  );
   return (
-    <View className="flex-row flex-wrap  gap-x-2 gap-y-1 rounded-xl bg-quiet px-3 py-2">
-      {TOTALS.map((total) => (
-        <Total key={total} label={TOTAL_LABELS[total]} amount={totals?.[total]} currency={currency} />
-      ))}
-    </View>
+    <TotalsContext value={totals}>
+      <Strip currency={currency} />
+    </TotalsContext>
   );
 }

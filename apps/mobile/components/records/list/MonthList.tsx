@@ -23,11 +23,9 @@ import { StatusFilter, type Filter } from './StatusFilter';
 const FIRST_ROWS = 6;
 const NO_DAYS: DayState[] = [];
 
-/** Draws the first screenful at once, and the rest when there is time. */
-function DayRows({ days, onOpen }: { days: DayState[]; onOpen: (date: Day) => void }): ReactNode {
-  const settled = useDeferredValue(days, NO_DAYS);
-  return [...days.slice(0, FIRST_ROWS), ...settled.slice(FIRST_ROWS)].map((day, place) => (
-    // Keyed by place, so that another month refills these rows in place of building new ones.
+/** Keyed by place, so that another month refills the rows in place of building new ones. */
+function rowOf(day: DayState, place: number, onOpen: (date: Day) => void): ReactNode {
+  return (
     <DayRow
       key={place}
       date={day.date}
@@ -36,7 +34,20 @@ function DayRows({ days, onOpen }: { days: DayState[]; onOpen: (date: Day) => vo
       caption={captionOnRow(day)}
       onOpen={onOpen}
     />
-  ));
+  );
+}
+
+/** Draws the first screenful at once, and the rest when there is time. */
+function DayRows({ days, onOpen }: { days: DayState[]; onOpen: (date: Day) => void }): ReactNode {
+  const later = useDeferredValue(days, NO_DAYS);
+  const first = useMemo(() => days.slice(0, FIRST_ROWS).map((day, place) => rowOf(day, place, onOpen)), [days, onOpen]);
+  const rest = useMemo(() => later.slice(FIRST_ROWS).map((day, place) => rowOf(day, place, onOpen)), [later, onOpen]);
+  return (
+    <>
+      {first}
+      {rest}
+    </>
+  );
 }
 
 interface MonthListProps {

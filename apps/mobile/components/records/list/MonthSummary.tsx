@@ -12,13 +12,18 @@ import { closedTotals } from '@/lib/records/month-view';
 
 const BELOW_SALES = ['netRevenue', 'ebitda', 'profitBeforeTax'] as const;
 
+const TrendsButton = memo(function TrendsButton(): ReactNode {
+  const navigation = useNavigation();
+  const showTrends = (): void => navigation.navigate('Trends');
+  return <Button look="tinted" size="small" icon="show-chart" label="Trends" onPress={showTrends} />;
+});
+
 interface MonthSummaryProps {
   records: DailyRecord[];
   currency: string;
 }
 
 export const MonthSummary = memo(function MonthSummary({ records, currency }: MonthSummaryProps): ReactNode {
-  const navigation = useNavigation();
   const totals = closedTotals(records);
   return (
     <Card testID="month totals" className="gap-3">
@@ -27,13 +32,7 @@ export const MonthSummary = memo(function MonthSummary({ records, currency }: Mo
           <Text variant="secondary">Sales in {counted(totals.closedDays, 'closed day')}</Text>
           <Amount variant="figure" amount={totals.grossSales} currency={currency} />
         </View>
-        <Button
-          look="tinted"
-          size="small"
-          icon="show-chart"
-          label="Trends"
-          onPress={() => navigation.navigate('Trends')}
-        />
+        <TrendsButton />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-t border-line pt-3">
         {BELOW_SALES.map((total) => (
