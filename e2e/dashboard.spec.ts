@@ -86,3 +86,21 @@ test("a hotspot's log-in page counts as no connection, and signs nobody out", as
   await expect(text(page, 'Last updated')).toBeVisible();
   await expect(kpi(page, 'MTD sales')).toContainText('₹1,500');
 });
+
+test('a change over unequal counts of closed days names both counts', async ({ owner, company, openApp }) => {
+  for (const day of [1, 2, 3, 4, 5]) await company.close(`2025-05-0${day}`, 100);
+  for (const day of [1, 2, 4, 5]) await company.close(`2026-05-0${day}`, 110);
+  const page = await openApp(owner, { company });
+  await expect(kpi(page, 'MTD sales')).toContainText('Down 12%4 days against 5');
+  await inspectScreen(page, 'dashboard-fall');
+});
+
+test('a clerk is led from the dashboard to a day that was sent back', async ({ owner, company, openApp }) => {
+  const clerk = await company.addMember('entry');
+  await company.save('2026-04-29', 100, clerk);
+  await owner.ok('POST', `${company.dayPath('2026-04-29')}/send-back`, { note: 'Check the till' });
+  const page = await openApp(clerk, { company });
+  await expect(text(page, '29 Apr came back from the owner')).toBeVisible();
+  await button(page, 'Fix').click();
+  await expect(text(page, 'Check the till')).toBeVisible();
+});

@@ -23,7 +23,9 @@ export async function installIfNeeded() {
   const installed = packagesIn(receipt);
   const outdated = Object.entries(packagesIn(path.join(ROOT, 'package-lock.json'))).some(
     ([place, { version, optional }]) =>
-      place.includes('node_modules/') && !optional && installed[place]?.version !== version,
+      place.includes('node_modules/') &&
+      !optional &&
+      (installed[place]?.version !== version || !fs.existsSync(path.join(ROOT, place))),
   );
   if (outdated) await npm(['install', '--no-save', ...HERE_WITH_TOOLS]);
 }

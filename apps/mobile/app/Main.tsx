@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { z } from 'zod';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeProviders } from '@/components/ui/ThemeProviders';
 import { useServerWatch } from '@/hooks/useServerWatch';
@@ -10,6 +11,9 @@ import { NameScreen } from './access/NameScreen';
 import { PinSetupScreen } from './access/PinSetupScreen';
 import { SignInScreen } from './access/SignInScreen';
 import { UserScope } from './UserScope';
+
+// Compiling parsers needs eval, which the web app's content policy forbids and a phone's engine does slowly.
+z.config({ jitless: true });
 
 function CurrentStep(): ReactNode {
   const user = useSession((state) => state.session?.user);

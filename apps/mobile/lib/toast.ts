@@ -2,10 +2,12 @@ import { AccessibilityInfo } from 'react-native';
 import { Toast } from 'react-native-toast-notifications';
 import { problemOf } from './api-error';
 
+/** The screen answers the tap first, and the toasts just hidden are gone by then. */
+const SHOW_AFTER_MS = 100;
+
 function show(message: string, type: 'success' | 'danger'): void {
   Toast.hideAll();
-  // Shown in the same frame, the new toast would bring the hidden ones back.
-  requestAnimationFrame(() => Toast.show(message, { type }));
+  setTimeout(() => Toast.show(message, { type }), SHOW_AFTER_MS);
   AccessibilityInfo.announceForAccessibility(message);
 }
 

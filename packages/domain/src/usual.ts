@@ -1,7 +1,7 @@
 import { addDays, weekdayOf, type Day, type DayRange } from './calendar';
 import type { DayLine } from './day-lines';
-import { grossSalesOf, type Figures } from './figures';
-import { average, type Money } from './money';
+import { grossSalesOf, mapAmounts, salesIn, type Figures } from './figures';
+import type { Money } from './money';
 
 export interface PastDay extends Figures {
   date: Day;
@@ -35,11 +35,22 @@ export function lookBack(date: Day): DayRange {
   return { from: addDays(date, -7 * WEEKS_LOOKED_BACK), to: addDays(date, -1) };
 }
 
-/** The median, so that one festival or one slip does not move it. */
+/** The median, so that one festival or one slip does not move it. Of two in the middle, the higher. */
 function middleOf(amounts: readonly Money[]): Money | null {
   if (amounts.length < FEWEST_DAYS) return null;
-  const sorted = [...amounts].sort((a, b) => a - b);
-  return average(sorted.slice(Math.ceil(sorted.length / 2) - 1, Math.floor(sorted.length / 2) + 1));
+  return [...amounts].sort((a, b) => a - b)[Math.floor(amounts.length / 2)] ?? null;
+}
+
+/** A day made of each field's median. Its totals follow by the formulas, so a statement of it adds up. */
+function usualDayOf(days: readonly Figures[]): Figures | null {
+  if (days.length < FEWEST_DAYS) return null;
+  const middle = (amountIn: (day: Figures) => Money): Money => middleOf(days.map(amountIn)) ?? 0;
+  const categories = new Set(days.flatMap((day) => Object.keys(day.salesByCategory)));
+  return {
+    salesByCategory: Object.fromEntries([...categories].map((name) => [name, middle((day) => salesIn(day, name))])),
+    ...mapAmounts((field) => middle((day) => day[field])),
+    note: '',
+  };
 }
 
 function oddness(amount: Money, usual: Money, usualSales: Money): LineCheck['odd'] {
@@ -54,10 +65,11 @@ export function checkAgainstUsual(day: PastDay, lines: readonly DayLine[], past:
   const alike = past.filter(
     (other) => other.status === 'closed' && weekdayOf(other.date) === weekday && grossSalesOf(other) > 0,
   );
-  const usualSales = middleOf(alike.map(grossSalesOf)) ?? 0;
+  const usualDay = usualDayOf(alike);
+  const usualSales = usualDay ? grossSalesOf(usualDay) : 0;
   return lines.map((line) => {
     const amount = line.amountIn(day);
-    const usual = middleOf(alike.map(line.amountIn));
+    const usual = usualDay && line.amountIn(usualDay);
     return { line, amount, usual, odd: usual === null || line.isTotal ? null : oddness(amount, usual, usualSales) };
   });
 }

@@ -6,6 +6,7 @@ import { DashboardHeader } from '@/components/dashboard/DashboardHeader';
 import { FirstDayCard } from '@/components/dashboard/FirstDayCard';
 import { KpiGrid, KpiGridSkeleton } from '@/components/dashboard/KpiGrid';
 import { OpenDaysNotice } from '@/components/dashboard/OpenDaysNotice';
+import { SentBackNotice } from '@/components/dashboard/SentBackNotice';
 import { ReviewNotice } from '@/components/records/ReviewNotice';
 import { UnsentNotice } from '@/components/records/UnsentNotice';
 import { AccessNews } from '@/components/team/AccessNews';
@@ -33,6 +34,7 @@ export function DashboardScreen(): ReactNode {
         <AccessNews />
         <UnsentNotice />
         <ReviewNotice />
+        {company.role === 'entry' && <SentBackNotice />}
         {!hasRecords && <FirstDayCard />}
         <QueryView query={query} skeleton={<KpiGridSkeleton />}>
           {(dashboard) => (

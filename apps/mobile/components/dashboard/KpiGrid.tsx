@@ -1,4 +1,5 @@
-import { rangeLabel } from '@insights/domain/date-labels';
+import { monthOf } from '@insights/domain/calendar';
+import { monthLabel, rangeLabel } from '@insights/domain/date-labels';
 import { TOTAL_LABELS } from '@insights/domain/figures';
 import type { Kpi } from '@insights/domain/kpis';
 import type { Dashboard } from '@insights/domain/schemas/reports';
@@ -41,7 +42,7 @@ export function KpiGrid({ dashboard, ...shared }: KpiGridProps): ReactNode {
   const { mtdSales, ytdSales, netRevenue, ebitda, profitBeforeTax } = dashboard;
   return (
     <>
-      <Period title={rangeLabel(mtdSales.range)} kpi={mtdSales}>
+      <Period title={monthLabel(monthOf(dashboard.today))} kpi={mtdSales}>
         <KpiTile {...shared} wide label="MTD sales" icon="today" tone="brand" kpi={mtdSales} />
       </Period>
       <Period title={dashboard.financialYear} kpi={ytdSales}>

@@ -13,12 +13,50 @@ import { fittingSize } from '@/lib/fitting-size';
 
 const ARROWS = { up: 'arrow-upward', down: 'arrow-downward', level: 'remove' } as const;
 
-function describeDelta(kpi: Kpi, currency: string): { text: string; icon?: IconName } {
+interface DeltaWords {
+  text: string;
+  direction?: keyof typeof ARROWS;
+  days?: string;
+}
+
+function describeDelta(kpi: Kpi, currency: string): DeltaWords {
   const delta = deltaOf(kpi);
   if (delta.kind === 'nothingToCompare') return { text: 'No data to compare' };
-  if (delta.kind === 'change') return { text: changeLabel(delta, currency), icon: ARROWS[delta.direction] };
+  if (delta.kind === 'change') {
+    // One open day can turn a rise into a fall, so unequal counts are named beside the change.
+    const days =
+      kpi.closedDays === kpi.previousClosedDays
+        ? undefined
+        : `${counted(kpi.closedDays, 'day')} against ${kpi.previousClosedDays}`;
+    return { text: changeLabel(delta, currency), direction: delta.direction, days };
+  }
   const lastYear = `${formatMoney(delta.previous, currency)} in ${counted(delta.previousClosedDays, 'day')}`;
   return { text: `Last year ${lastYear}; this year ${counted(delta.closedDays, 'day')}` };
+}
+
+/** A fall stands out as a white pill, since on a solid tile red and green text cannot be read. */
+function DeltaLine({ text, direction, days }: DeltaWords): ReactNode {
+  const fell = direction === 'down';
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <View
+        className={classes(
+          'max-w-full flex-row items-center gap-1 py-0.5',
+          fell && 'rounded-full bg-on-fill pl-1 pr-2',
+        )}
+      >
+        {direction && <Icon name={ARROWS[direction]} size={14} colour={fell ? 'bad' : 'onFill'} />}
+        <Text variant="caption" className={classes('shrink font-medium', fell ? 'text-bad' : 'text-on-fill')}>
+          {text}
+        </Text>
+      </View>
+      {days !== undefined && (
+        <Text variant="caption" className="text-on-fill">
+          {days}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 const PADDING = 16;
@@ -47,11 +85,11 @@ export function KpiTile({ label, icon, tone, kpi, currency, hidden, wide = false
       testID={`kpi ${label}`}
       className={classes('grow gap-0.5 rounded-2xl p-4 pt-3', fullWidth ? 'basis-full' : 'basis-[40%]', FILLS[tone])}
     >
-      <View className="min-h-10 flex-row items-center gap-2">
+      <View className="min-h-10 flex-row items-center gap-1">
         <Text variant="label" className="flex-1 text-on-fill">
           {label}
         </Text>
-        <View className="h-8 w-8 items-center justify-center rounded-xl bg-on-fill-tint">
+        <View className="-mr-1 h-7 w-7 items-center justify-center rounded-lg bg-on-fill-tint">
           <Icon name={icon} size={18} colour="onFill" />
         </View>
       </View>
@@ -63,12 +101,7 @@ export function KpiTile({ label, icon, tone, kpi, currency, hidden, wide = false
       >
         {figure}
       </Text>
-      <View className="flex-row items-center gap-1">
-        {delta.icon && <Icon name={delta.icon} size={14} colour="onFill" />}
-        <Text variant="caption" className="flex-1 font-medium text-on-fill">
-          {delta.text}
-        </Text>
-      </View>
+      <DeltaLine {...delta} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,35 +12,36 @@ import { useUnsentCount } from '@/hooks/records/useUnsent';
 interface Tab {
   label: string;
   icon: IconName;
-  count?: { value: number; meaning: string };
+  count?: number;
+  /** What a screen reader says after the count. */
+  counts?: string;
   unsent?: boolean;
 }
 
-function TabButton({
-  label,
-  icon,
-  count,
-  unsent,
-  chosen,
-  onPress,
-}: Tab & { chosen: boolean; onPress: () => void }): ReactNode {
-  const counted = count && count.value > 0 ? count : undefined;
-  const spoken = [label, counted && `${counted.value} ${counted.meaning}`, unsent && 'unsent drafts'];
+interface TabButtonProps extends Tab {
+  name: string;
+  chosen: boolean;
+  navigate: (name: string) => void;
+}
+
+const TabButton = memo(function TabButton(props: TabButtonProps): ReactNode {
+  const { name, label, icon, count = 0, counts, unsent, chosen, navigate } = props;
+  const spoken = [label, count > 0 && `${count} ${counts}`, unsent && 'unsent drafts'];
   return (
     <Touchable
       label={spoken.filter(Boolean).join(', ')}
       role="tab"
       aria-selected={chosen}
-      onPress={onPress}
+      onPress={() => navigate(name)}
       className="min-h-14 grow items-center justify-center gap-0.5 py-1.5"
     >
       <View className="w-14 items-center">
         <Icon name={icon} size={24} colour={chosen ? 'brandInk' : 'muted'} />
         {unsent && <View className="absolute -top-0.5 left-2.5 h-3 w-3 rounded-full border-2 border-card bg-unsent" />}
-        {counted && (
+        {count > 0 && (
           <View className="absolute -top-1 left-8 min-w-[18px] items-center rounded-full bg-bad px-1">
             <Text allowFontScaling={false} className="text-[11px] font-bold leading-[18px] text-on-fill">
-              {counted.value > 99 ? '99+' : counted.value}
+              {count > 99 ? '99+' : count}
             </Text>
           </View>
         )}
@@ -54,7 +55,7 @@ function TabButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Each tab takes the room that its label needs, so none is clipped on a narrow phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -63,12 +64,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     Daily: {
       label: 'Daily',
       icon: 'receipt-long',
-      count: { value: useActiveCompany().reviewCount, meaning: 'to review' },
+      count: useActiveCompany().reviewCount,
+      counts: 'to review',
       unsent: useUnsentCount() > 0,
     },
     Reports: { label: 'Reports', icon: 'bar-chart' },
     BalanceSheet: { label: 'Balance sheet', icon: 'account-balance' },
-    More: { label: 'More', icon: 'menu', count: { value: useUnreadCount(), meaning: 'unread' } },
+    More: { label: 'More', icon: 'menu', count: useUnreadCount(), counts: 'unread' },
   };
   return (
     <View role="tablist" className="flex-row border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
@@ -76,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         const tab = tabs[name];
         return (
           tab && (
-            <TabButton key={key} {...tab} chosen={index === state.index} onPress={() => navigation.navigate(name)} />
+            <TabButton key={key} {...tab} name={name} chosen={index === state.index} navigate={navigation.navigate} />
           )
         );
       })}

@@ -4,8 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { useColours, useIsDark } from '@/hooks/useColours';
 
-/** Above the tab bar, the add button and a form's main button. */
-const TOAST_OFFSET = 148;
+/** Above the tab bar and a form's main button. */
+const TOAST_OFFSET = 84;
+
+/** Narrow enough to leave the add button free. */
+const TOAST_STYLE = { borderRadius: 12, maxWidth: '60%' } as const;
 
 /** Hands the tokens to the libraries that classes do not reach. */
 export function ThemeProviders({ children }: { children: ReactNode }): ReactNode {
@@ -30,7 +33,7 @@ export function ThemeProviders({ children }: { children: ReactNode }): ReactNode
         normalColor={colours.neutral}
         successColor={colours.good}
         dangerColor={colours.bad}
-        style={{ borderRadius: 12 }}
+        style={TOAST_STYLE}
       >
         {children}
       </ToastProvider>
