@@ -16,12 +16,11 @@ import { useRefreshCompany } from '@/hooks/useCompanies';
 import { useTrendChoice } from '@/hooks/trends/useTrendChoice';
 import { useTrendPeriod } from '@/hooks/trends/useTrendPeriod';
 
-export function TrendsScreen(): ReactNode {
+function TrendsBody({ asTable }: { asTable: boolean }): ReactNode {
   const company = useActiveCompany();
   const { currency } = company;
   const [choice, choose] = useTrendChoice(company.id);
   const stepped = useTrendPeriod(company, choice);
-  const [asTable, setAsTable] = useState(false);
   const refreshControl = usePullToRefresh(useRefreshCompany(company.id));
   const page = useRef<ScrollView>(null);
   const isolate = useCallback(
@@ -64,6 +63,17 @@ export function TrendsScreen(): ReactNode {
     </>
   );
 
+  if (asTable) return <View className={classes(BODY_SPACING, 'flex-1')}>{body}</View>;
+  return (
+    <ScrollView ref={page} tabIndex={0} refreshControl={refreshControl} contentContainerClassName={BODY_SPACING}>
+      {body}
+    </ScrollView>
+  );
+}
+
+export function TrendsScreen(): ReactNode {
+  const company = useActiveCompany();
+  const [asTable, setAsTable] = useState(false);
   return (
     <Screen
       title="Sales trends"
@@ -77,13 +87,7 @@ export function TrendsScreen(): ReactNode {
         />
       }
     >
-      {asTable ? (
-        <View className={classes(BODY_SPACING, 'flex-1')}>{body}</View>
-      ) : (
-        <ScrollView ref={page} tabIndex={0} refreshControl={refreshControl} contentContainerClassName={BODY_SPACING}>
-          {body}
-        </ScrollView>
-      )}
+      <TrendsBody asTable={asTable} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { isLoneDay } from '@insights/domain/trend-lines';
 import type { DailyAmounts } from '@insights/domain/trend-period';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
-import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { useColours } from '@/hooks/useColours';
 import type { Frame } from './frame';
 import { markerPath, MARKERS, type Stroke } from './strokes';
@@ -10,9 +10,6 @@ import { markerPath, MARKERS, type Stroke } from './strokes';
 const MARKER_SPACING = 64;
 /** From this width on, a column has room for a marker of its own. */
 const ROOMY_COLUMN = 24;
-
-/** Without Victory's clipping group, which would halve a line that runs along zero. */
-const UNCLIPPED = <G />;
 
 function isMarked({ columnWidth }: Frame, { marker }: Stroke, column: number): boolean {
   if (!marker) return false;
@@ -38,17 +35,14 @@ export function SeriesLine({ frame, label, values, stroke }: SeriesLineProps): R
   );
   return (
     <G testID={`line ${label}`} opacity={stroke.opacity}>
-      <VictoryLine
-        {...frame.victory}
-        data={values.map((y, x) => ({ x, y }))}
-        groupComponent={UNCLIPPED}
+      <Curve
+        data={values.map((amount, column) => ({ _x: column, _y: amount }))}
+        scale={{ x: frame.x, y: frame.y }}
         style={{
-          data: {
-            stroke: stroke.colour,
-            strokeWidth: stroke.width,
-            strokeDasharray: stroke.dashes,
-            strokeLinejoin: 'round',
-          },
+          stroke: stroke.colour,
+          strokeWidth: stroke.width,
+          strokeDasharray: stroke.dashes,
+          strokeLinejoin: 'round',
         }}
       />
       {markers.length > 0 && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { markerPath, type Stroke } from './strokes';
@@ -7,7 +7,7 @@ export const KEY_WIDTH = 16;
 const KEY_HEIGHT = 12;
 
 /** A short piece of a line, for its legend. */
-export function StrokeKey({ stroke: { colour, width, dashes, opacity, marker } }: { stroke: Stroke }): ReactNode {
+export const StrokeKey = memo(function StrokeKey({ colour, width, dashes, opacity, marker }: Stroke): ReactNode {
   return (
     <Svg aria-hidden width={KEY_WIDTH} height={KEY_HEIGHT}>
       <Path
@@ -20,7 +20,7 @@ export function StrokeKey({ stroke: { colour, width, dashes, opacity, marker } }
       {marker && <Path d={markerPath(marker, KEY_WIDTH / 2, KEY_HEIGHT / 2)} fill={colour} />}
     </Svg>
   );
-}
+});
 
 /** The key of a bar, in the room of a line's. */
 export function BarKey({ colour, hollow = false }: { colour: string; hollow?: boolean }): ReactNode {

@@ -9,6 +9,7 @@ export const AXIS_GAP = 6;
 
 /** A chart's geometry: equal columns across, and amounts up from zero. */
 export interface Frame {
+  width: number;
   columns: number;
   columnWidth: number;
   ticks: Money[];
@@ -16,7 +17,7 @@ export interface Frame {
   plot: { left: number; right: number; top: number; bottom: number };
   x: (column: number) => number;
   y: (amount: Money) => number;
-  /** Spread on each Victory part, so that all share one scale inside one `Svg`. */
+  /** Spread on a Victory chart, so that it draws to this scale inside the frame's `Svg`. */
   victory: {
     standalone: false;
     width: number;
@@ -34,6 +35,7 @@ export function frameOf(width: number, columns: number, highest: Money, currency
   const plot = { ...padding, right: width - padding.right, bottom: CHART_HEIGHT - padding.bottom };
   const columnWidth = (plot.right - plot.left) / columns;
   return {
+    width,
     columns,
     columnWidth,
     ticks,

@@ -34,16 +34,29 @@ interface FigureProps {
   currency: string;
 }
 
-function Figure({ values, whole, currency }: FigureProps): ReactNode {
+function amountOn(day: number | null, amounts: DailyAmounts): number | null {
+  return day === null ? totalOf(amounts) : (amounts[day] ?? null);
+}
+
+/** This and the share are bare words, so that a move of the cursor redraws nothing around them. */
+function CursorAmount({ values, currency }: FigureProps): string {
+  const amount = amountOn(use(CursorContext), values);
+  return amount === null ? '–' : formatMoney(amount, currency);
+}
+
+function CursorShare({ values, whole }: FigureProps): string | null {
   const day = use(CursorContext);
-  const read = (amounts: DailyAmounts): number | null => (day === null ? totalOf(amounts) : (amounts[day] ?? null));
-  const amount = read(values);
+  const amount = amountOn(day, values);
+  return amount !== null && whole ? ` ${shareLabel(amount, amountOn(day, whole) ?? 0)}` : null;
+}
+
+function Figure(figure: FigureProps): ReactNode {
   return (
     <Text variant="caption" numberOfLines={1} style={TABULAR_FIGURES}>
       <Text variant="caption" className="font-semibold text-ink">
-        {amount === null ? '–' : formatMoney(amount, currency)}
+        <CursorAmount {...figure} />
       </Text>
-      {amount !== null && whole && ` ${shareLabel(amount, read(whole) ?? 0)}`}
+      <CursorShare {...figure} />
     </Text>
   );
 }
@@ -84,7 +97,7 @@ export const CategoryLegend = memo(function CategoryLegend(props: CategoryLegend
   return (
     <View className="flex-row flex-wrap">
       {drawing.categories.map(({ key, label, values, stroke }) => {
-        const symbol = bars ? <BarKey colour={stroke.colour} /> : <StrokeKey stroke={stroke} />;
+        const symbol = bars ? <BarKey colour={stroke.colour} /> : <StrokeKey {...stroke} />;
         const entry = { label, symbol, values, whole, currency };
         const shown = !hiddenLines.includes(key);
         return drawing.total ? (

@@ -1,12 +1,46 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StrokeKey } from '@/components/charts/StrokeKey';
+import type { Stroke } from '@/components/charts/strokes';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { LineKey } from '@/store/trend-choices';
 import { guidesOf, type Drawing } from './drawing';
+
+interface GuideToggleProps extends Stroke {
+  line: LineKey;
+  label: string;
+  shown: boolean;
+  onToggle: (key: LineKey) => void;
+}
+
+/** It takes no amounts, so a change of range leaves it alone. */
+const GuideToggle = memo(function GuideToggle(props: GuideToggleProps): ReactNode {
+  const { line, label, shown, onToggle, ...stroke } = props;
+  return (
+    <Touchable
+      label={label}
+      role="checkbox"
+      aria-checked={shown}
+      className="min-h-11 justify-center"
+      onPress={() => onToggle(line)}
+    >
+      <View
+        className={classes(
+          'flex-row items-center gap-1.5 rounded-full border px-2.5 py-1.5',
+          shown ? 'border-quiet bg-quiet' : 'border-field-line',
+        )}
+      >
+        {shown ? <StrokeKey {...stroke} /> : <Icon name="add" size={16} />}
+        <Text variant="caption" className={classes('font-medium', shown && 'text-ink')}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
 
 interface GuideLegendProps {
   drawing: Drawing;
@@ -20,31 +54,9 @@ export const GuideLegend = memo(function GuideLegend(props: GuideLegendProps): R
   const { drawing, bars, hiddenLines, onToggle } = props;
   return (
     <View className="flex-row flex-wrap gap-x-1.5">
-      {guidesOf(drawing, bars).map(({ key, label, stroke }) => {
-        const shown = !hiddenLines.includes(key);
-        return (
-          <Touchable
-            key={key}
-            label={label}
-            role="checkbox"
-            aria-checked={shown}
-            className="min-h-11 justify-center"
-            onPress={() => onToggle(key)}
-          >
-            <View
-              className={classes(
-                'flex-row items-center gap-1.5 rounded-full border px-2.5 py-1.5',
-                shown ? 'border-quiet bg-quiet' : 'border-field-line',
-              )}
-            >
-              {shown ? <StrokeKey stroke={stroke} /> : <Icon name="add" size={16} />}
-              <Text variant="caption" className={classes('font-medium', shown && 'text-ink')}>
-                {label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {guidesOf(drawing, bars).map(({ key, label, stroke }) => (
+        <GuideToggle key={key} line={key} shown={!hiddenLines.includes(key)} {...{ label, onToggle }} {...stroke} />
+      ))}
     </View>
   );
 });

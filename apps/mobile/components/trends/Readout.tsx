@@ -104,7 +104,7 @@ function GuideAmount({ line, day, currency }: { line: DrawnLine; day: number; cu
   const figure = formatMoney(amount, currency);
   return (
     <View accessible aria-label={`${line.label} ${figure}`} role="group" className="flex-row items-center gap-1">
-      <StrokeKey stroke={line.stroke} />
+      <StrokeKey {...line.stroke} />
       <Text variant="caption" style={TABULAR_FIGURES}>
         {figure}
       </Text>

@@ -7,7 +7,7 @@ import { summarise } from '@insights/domain/trend-summary';
 import { COMPARED_WITH } from '@insights/domain/trend-wording';
 import { counted } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { barsPath, stubsPath } from '@/components/charts/bar-path';
@@ -22,6 +22,7 @@ import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useColours } from '@/hooks/useColours';
 import { useSalesHistory } from '@/hooks/trends/useSalesHistory';
 import { useTrendChoice } from '@/hooks/trends/useTrendChoice';
+import type { TrendChoice } from '@/store/trend-choices';
 import { ChangeText } from './ChangeText';
 
 const BARS_HEIGHT = 56;
@@ -76,11 +77,13 @@ function spoken(period: TrendPeriod, currency: string): string {
   return change ? `${figure}, ${changeLabel(change, currency)}` : figure;
 }
 
-/** The dashboard's glance at the range that the user last chose. It also fills the cache that Trends opens from. */
-export function TrendCard({ hidden }: { hidden: boolean }): ReactNode {
+interface GlanceProps extends Pick<TrendChoice, 'span' | 'comparison'> {
+  hidden: boolean;
+}
+
+const Glance = memo(function Glance({ hidden, span, comparison }: GlanceProps): ReactNode {
   const navigation = useNavigation();
   const { id, currency } = useActiveCompany();
-  const [{ span, comparison }] = useTrendChoice(id);
   const { data: history, error } = useSalesHistory(id, span);
   const period = useMemo(() => history && periodOf(history, span, comparison), [history, span, comparison]);
   const shown = !hidden && period;
@@ -111,4 +114,13 @@ export function TrendCard({ hidden }: { hidden: boolean }): ReactNode {
         ))}
     </TouchableCard>
   );
+});
+
+/** The dashboard's glance at the range that the user last chose. It also fills the cache that Trends opens from. */
+export function TrendCard({ hidden }: { hidden: boolean }): ReactNode {
+  const [choice] = useTrendChoice(useActiveCompany().id);
+  const lagging = useDeferredValue(choice);
+  // While Trends covers this card, the chart there is redrawn first.
+  const { span, comparison } = useNavigation().isFocused() ? choice : lagging;
+  return <Glance {...{ hidden, span, comparison }} />;
 }

@@ -1,9 +1,9 @@
 import { categoryLabel } from '@insights/domain/categories';
 import { rangeLabel } from '@insights/domain/date-labels';
-import { TREND_SPANS, type TrendCategory } from '@insights/domain/trend-series';
-import type { ReactNode } from 'react';
+import { TREND_SPANS, type TrendCategory, type TrendSpan } from '@insights/domain/trend-series';
+import { memo, useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip, ChipRow, type Choice } from '@/components/ui/Chip';
+import { ChipRow, ValueChip, type Choice } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stepper } from '@/components/ui/Stepper';
 import type { Choose } from '@/hooks/trends/useTrendChoice';
@@ -14,13 +14,25 @@ import { CategoryDot } from './CategoryDot';
 function categoryChoices(categories: readonly TrendCategory[]): Choice<number | null>[] {
   return [
     { value: null, label: 'All' },
-    ...categories.map(({ category, removed, slot }) => ({
-      value: slot,
-      label: categoryLabel(category, removed),
-      leading: <CategoryDot slot={slot} />,
-    })),
+    ...categories.map(({ category, removed, slot }) => ({ value: slot, label: categoryLabel(category, removed) })),
   ];
 }
+
+function dotOf(slot: number | null): ReactNode {
+  return slot !== null && <CategoryDot slot={slot} />;
+}
+
+const ShapeSwitch = memo(function ShapeSwitch({ bars, choose }: { bars: boolean; choose: Choose }): ReactNode {
+  return (
+    <IconButton
+      bare
+      icon={bars ? 'show-chart' : 'stacked-bar-chart'}
+      label={bars ? 'Show lines' : 'Show stacked bars'}
+      className="-ml-2 -mr-2"
+      onPress={() => choose({ bars: !bars })}
+    />
+  );
+});
 
 interface TrendControlsProps {
   stepped: SteppedPeriod;
@@ -34,38 +46,38 @@ interface TrendControlsProps {
 
 export function TrendControls({ stepped, choice, slot, charted, choose }: TrendControlsProps): ReactNode {
   const categories = stepped.period?.categories ?? [];
+  const { backToToday } = stepped;
+  const chooseSpan = useCallback(
+    (span: TrendSpan) => {
+      backToToday();
+      choose({ span });
+    },
+    [backToToday, choose],
+  );
+  const chooseSlot = useCallback((chosen: number | null) => choose({ slot: chosen }), [choose]);
   return (
     <View className="-my-2">
       <View className="flex-row items-center">
         <View role="radiogroup" aria-label="Range" className="flex-1 flex-row flex-wrap gap-x-1.5">
           {TREND_SPANS.map((span) => (
-            <Chip
+            <ValueChip
               key={span}
+              value={span}
               label={`${span} days`}
               chosen={span === choice.span}
-              onPress={() => {
-                stepped.backToToday();
-                choose({ span });
-              }}
+              onChange={chooseSpan}
             />
           ))}
         </View>
-        {charted && (
-          <IconButton
-            bare
-            icon={choice.bars ? 'show-chart' : 'stacked-bar-chart'}
-            label={choice.bars ? 'Show lines' : 'Show stacked bars'}
-            className="-ml-2 -mr-2"
-            onPress={() => choose({ bars: !choice.bars })}
-          />
-        )}
+        {charted && <ShapeSwitch bars={choice.bars} choose={choose} />}
       </View>
       {categories.length > 1 && (
         <ChipRow
           label="Category"
           choices={categoryChoices(categories)}
           value={slot}
-          onChange={(chosen) => choose({ slot: chosen })}
+          leadingOf={dotOf}
+          onChange={chooseSlot}
         />
       )}
       <Stepper title={rangeLabel(stepped.range)} unit="period" onPrevious={stepped.stepBack} onNext={stepped.stepOn} />

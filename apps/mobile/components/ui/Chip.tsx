@@ -1,8 +1,11 @@
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { classes } from './classes';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** A chip of one letter, with the gap after it. */
+const NARROWEST_CHIP = 48;
 
 interface ChipProps {
   label: string;
@@ -11,9 +14,10 @@ interface ChipProps {
   /** A radio is one of a set; a checkbox stands alone. */
   role?: 'radio' | 'checkbox';
   leading?: ReactNode;
+  ref?: Ref<View>;
 }
 
-export function Chip({ label, chosen, onPress, role = 'radio', leading }: ChipProps): ReactNode {
+export function Chip({ label, chosen, onPress, role = 'radio', leading, ref }: ChipProps): ReactNode {
   return (
     <Touchable
       label={label}
@@ -23,6 +27,7 @@ export function Chip({ label, chosen, onPress, role = 'radio', leading }: ChipPr
       className="min-h-11 max-w-72 justify-center"
     >
       <View
+        ref={ref}
         className={classes(
           'flex-row items-center gap-1.5 rounded-full border px-4 py-2',
           chosen ? 'border-brand bg-brand' : 'border-field-line bg-card',
@@ -40,7 +45,6 @@ export function Chip({ label, chosen, onPress, role = 'radio', leading }: ChipPr
 export interface Choice<Value> {
   value: Value;
   label: string;
-  leading?: ReactNode;
 }
 
 export interface ChoiceProps<Value> {
@@ -50,24 +54,43 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ValueChipProps<Value> extends Choice<Value>, Pick<ChipProps, 'chosen' | 'ref'> {
+  onChange: (value: Value) => void;
+  leadingOf?: (value: Value) => ReactNode;
+}
+
+/** While `onChange` and `leadingOf` keep their identity, a new choice redraws two chips and not all. */
+export const ValueChip = memo(function ValueChip<Value>(props: ValueChipProps<Value>): ReactNode {
+  const { value, onChange, leadingOf, ...chip } = props;
+  return <Chip {...chip} leading={leadingOf?.(value)} onPress={() => onChange(value)} />;
+}) as <Value>(props: ValueChipProps<Value>) => ReactNode;
+
+type ChipRowProps<Value> = ChoiceProps<Value> & Pick<ValueChipProps<Value>, 'leadingOf'>;
+
 /** One choice out of a row that scrolls sideways. It runs to the edges of a parent with the list gutter. */
-export function ChipRow<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function ChipRow<Value>({ label, choices, value, onChange, leadingOf }: ChipRowProps<Value>): ReactNode {
   const { width } = useWindowDimensions();
   const row = useRef<ScrollView>(null);
-  const centres = useRef(new Map<Value, number>());
+  const group = useRef<View>(null);
+  const chosenChip = useRef<View>(null);
   const centreChosen = useCallback(
     (animated: boolean) => {
-      const centre = centres.current.get(value);
-      if (centre !== undefined) row.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated });
+      if (!group.current) return;
+      chosenChip.current?.measureLayout(group.current, (x, _y, chipWidth) =>
+        row.current?.scrollTo({ x: Math.max(0, x + (chipWidth - width) / 2), animated }),
+      );
     },
-    [value, width],
+    [width],
   );
-  useEffect(() => centreChosen(true), [centreChosen]);
+  const centred = useRef(value);
+  useEffect(() => {
+    if (centred.current !== value) centreChosen(true);
+    centred.current = value;
+  }, [value, centreChosen]);
 
-  const notePlace = (choice: Value, { x, width: chipWidth }: LayoutRectangle): void => {
-    centres.current.set(choice, x + chipWidth / 2);
-    if (choice === value) centreChosen(false);
-  };
+  // Chips beyond the edge follow the first frame, so that a long row does not hold its screen up.
+  const inSight = choices.findIndex((choice) => choice.value === value) + Math.ceil(width / NARROWEST_CHIP);
+  const isWhole = useDeferredValue(true, choices.length <= inSight);
 
   return (
     <ScrollView
@@ -76,17 +99,17 @@ export function ChipRow<Value>({ label, choices, value, onChange }: ChoiceProps<
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
+      onContentSizeChange={() => centreChosen(false)}
     >
-      <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
-        {choices.map((choice) => (
-          <View key={String(choice.value)} onLayout={({ nativeEvent }) => notePlace(choice.value, nativeEvent.layout)}>
-            <Chip
-              label={choice.label}
-              leading={choice.leading}
-              chosen={choice.value === value}
-              onPress={() => onChange(choice.value)}
-            />
-          </View>
+      <View ref={group} role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
+        {(isWhole ? choices : choices.slice(0, inSight)).map((choice) => (
+          <ValueChip
+            key={String(choice.value)}
+            ref={choice.value === value ? chosenChip : undefined}
+            chosen={choice.value === value}
+            {...choice}
+            {...{ onChange, leadingOf }}
+          />
         ))}
       </View>
     </ScrollView>

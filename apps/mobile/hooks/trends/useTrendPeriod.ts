@@ -2,7 +2,7 @@ import { addDays, lastDays, type Day, type DayRange } from '@insights/domain/cal
 import type { Company } from '@insights/domain/schemas/companies';
 import { periodOf, rangeOf, type SalesHistory, type TrendPeriod } from '@insights/domain/trend-period';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { TrendChoice } from '@/store/trend-choices';
 import { useSalesHistory } from './useSalesHistory';
 import { useToday } from '../useToday';
@@ -22,6 +22,7 @@ export interface SteppedPeriod {
 export function useTrendPeriod(company: Company, { span, comparison }: TrendChoice): SteppedPeriod {
   const today = useToday(company.timeZone);
   const [end, setEnd] = useState<Day>();
+  const backToToday = useCallback(() => setEnd(undefined), []);
   const query = useSalesHistory(company.id, span, end);
   const history = query.data;
   const period = useMemo(() => history && periodOf(history, span, comparison), [history, span, comparison]);
@@ -36,6 +37,6 @@ export function useTrendPeriod(company: Company, { span, comparison }: TrendChoi
     range,
     stepBack: hasEarlier ? () => setEnd(addDays(asked.from, -1)) : undefined,
     stepOn: end ? () => setEnd(addDays(nextEnd, span) > today ? undefined : nextEnd) : undefined,
-    backToToday: () => setEnd(undefined),
+    backToToday,
   };
 }
