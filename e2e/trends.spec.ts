@@ -65,6 +65,7 @@ test('a tap reads a day exactly, tells gaps from zero, moves nothing, and leads 
   openApp,
 }) => {
   await seedTwoWeeks(company);
+  await company.close('2026-04-08', sales(600, 100));
   const page = await openApp(owner, { company });
   await expect(page.getByTestId('trend card')).toContainText('₹2,67,900');
   await page.getByTestId('trend card').click();
@@ -86,10 +87,14 @@ test('a tap reads a day exactly, tells gaps from zero, moves nothing, and leads 
   await expect(readout(page)).toContainText('Fri, 8 May');
   await expect(headline(page)).toHaveText('₹1,36,000');
   await expect(readout(page)).toContainText('Up 9.7% against Fri, 1 May');
+  await expect(readout(page)).toContainText('Was ₹1,24,000');
   await expect(legend(page, 'Retail')).toContainText('₹90,000.50 66%');
   await expect(legend(page, 'Wholesale')).toContainText('₹45,999.50 34%');
   expect(await page.getByRole('slider').boundingBox()).toEqual(place);
   await inspectScreen(page, 'trends');
+  await chip(page, '30 days').click();
+  await expect(readout(page)).toContainText('₹700 on Wed, 8 Apr');
+  await expect(readout(page)).not.toContainText('%');
 
   await button(page, 'Open record').click();
   await expect(page).toHaveURL(/app\/day\/2026-05-08/);

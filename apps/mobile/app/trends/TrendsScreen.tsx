@@ -1,6 +1,7 @@
 import { closedAmounts, type TrendPeriod } from '@insights/domain/trend-period';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TrendChart } from '@/components/trends/TrendChart';
 import { TrendControls } from '@/components/trends/TrendControls';
 import { TrendDetails } from '@/components/trends/TrendDetails';
@@ -87,7 +88,9 @@ export function TrendsScreen(): ReactNode {
         />
       }
     >
-      <TrendsBody asTable={asTable} />
+      <GestureHandlerRootView>
+        <TrendsBody asTable={asTable} />
+      </GestureHandlerRootView>
     </Screen>
   );
 }

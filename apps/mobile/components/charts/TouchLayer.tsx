@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { columnAt, type Frame } from './frame';
 
 /** Whichever way the finger first goes this far decides between the cursor and the page's scrolling. */
@@ -13,7 +13,10 @@ interface TouchLayerProps {
   onColumn: (column: number) => void;
 }
 
-/** Lies over a chart and reports the column under a tap, a sideways drag or a held finger. */
+/**
+ * Lies over a chart and reports the column under a tap, a sideways drag or a held finger. It needs a
+ * `GestureHandlerRootView` outside the page's scroll view, or on Android the page takes over a drag that drifts.
+ */
 export const TouchLayer = memo(function TouchLayer({ frame, onColumn }: TouchLayerProps): ReactNode {
   const gesture = useMemo(() => {
     const report = ({ x }: { x: number }): void => onColumn(columnAt(frame, x));
@@ -26,10 +29,8 @@ export const TouchLayer = memo(function TouchLayer({ frame, onColumn }: TouchLay
     );
   }, [frame, onColumn]);
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
   );
 });

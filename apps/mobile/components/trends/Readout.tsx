@@ -1,4 +1,4 @@
-import type { Day } from '@insights/domain/calendar';
+import { weekdayOf, type Day } from '@insights/domain/calendar';
 import { dayLabel } from '@insights/domain/date-labels';
 import { changeBetween } from '@insights/domain/kpis';
 import { formatMoney } from '@insights/domain/money-format';
@@ -98,15 +98,18 @@ const DayActions = memo(function DayActions({ hasRecord, onOpen, onClear }: DayA
   );
 });
 
-function GuideAmount({ line, day, currency }: { line: DrawnLine; day: number; currency: string }): ReactNode {
-  const amount = line.values[day] ?? null;
-  if (amount === null) return null;
-  const figure = formatMoney(amount, currency);
+/** Words about one of the guide lines, after its key. */
+function GuideNote({ line, words }: { line: DrawnLine; words: string }): ReactNode {
   return (
-    <View accessible aria-label={`${line.label} ${figure}`} role="group" className="flex-row items-center gap-1">
+    <View
+      accessible
+      aria-label={`${line.label}: ${words}`}
+      role="group"
+      className="max-w-full flex-row items-center gap-1"
+    >
       <StrokeKey {...line.stroke} />
-      <Text variant="caption" style={TABULAR_FIGURES}>
-        {figure}
+      <Text variant="caption" className="shrink" style={TABULAR_FIGURES}>
+        {words}
       </Text>
     </View>
   );
@@ -121,20 +124,28 @@ function DayNotes({ drawing, day, currency, withAverage }: Omit<DayReadoutProps,
   const amount = drawing.sales.values[day] ?? null;
   if (amount === null) return <Text variant="caption">Only closed days are drawn and counted.</Text>;
   const earlier = drawing.sales.compared[day] ?? null;
-  const { comparedDates, comparison } = drawing.period;
-  const earlierDay = dayLabel(comparedDates[day] as Day, comparison === 'lastYear' ? 'weekdayFull' : 'weekday');
+  const average = withAverage ? (drawing.average.values[day] ?? null) : null;
+  const { dates, comparedDates, comparison } = drawing.period;
+  const earlierDate = comparedDates[day] as Day;
+  const earlierDay = dayLabel(earlierDate, comparison === 'lastYear' ? 'weekdayFull' : 'weekday');
+  // A change from a Saturday to a Monday would tell of the week, and not of the business.
+  const sameWeekday = weekdayOf(earlierDate) === weekdayOf(dates[day] as Day);
   return (
     <>
-      {earlier === null ? (
-        <Text variant="caption">No closed day to compare on {earlierDay}</Text>
-      ) : (
+      {earlier === null && <Text variant="caption">No closed day to compare on {earlierDay}</Text>}
+      {earlier !== null && !sameWeekday && (
+        <GuideNote line={drawing.compared} words={`${formatMoney(earlier, currency)} on ${earlierDay}`} />
+      )}
+      {earlier !== null && sameWeekday && (
         <Text variant="caption">
           <ChangeText change={changeBetween(earlier, amount)} currency={currency} /> against {earlierDay}
         </Text>
       )}
       <View className="flex-row flex-wrap gap-x-3">
-        <GuideAmount line={drawing.compared} day={day} currency={currency} />
-        {withAverage && <GuideAmount line={drawing.average} day={day} currency={currency} />}
+        {earlier !== null && sameWeekday && (
+          <GuideNote line={drawing.compared} words={`Was ${formatMoney(earlier, currency)}`} />
+        )}
+        {average !== null && <GuideNote line={drawing.average} words={`Avg ${formatMoney(average, currency)}`} />}
       </View>
     </>
   );
