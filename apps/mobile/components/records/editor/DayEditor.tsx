@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { FormBody } from '@/components/ui/Sheet';
 import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
 import { useDayForm } from '@/hooks/records/useDayForm';
 import { useEditorActions, type Intent } from '@/hooks/records/useEditorActions';
@@ -16,7 +17,6 @@ import { DraftNotices } from '../day/DraftNotices';
 import type { FieldWiring } from './AmountField';
 import { AmountFields, FieldGroup, Note } from './DayFields';
 import { DeleteDraft } from './DeleteDraft';
-import { EditorFrame } from './EditorFrame';
 import { ChangedMeanwhile, RestoredNotice } from './EditorNotices';
 import { LiveTotals } from './LiveTotals';
 import { Reentry } from './Reentry';
@@ -78,7 +78,7 @@ export function DayEditor({ day, today, reenter, connectionNotice }: DayEditorPr
       validateOnChange={false}
       onSubmit={actions.carryOut}
     >
-      <EditorFrame footer={footer}>
+      <FormBody footer={footer}>
         {connectionNotice}
         <DraftNotices day={day} />
         <RestoredNotice form={form} />
@@ -94,7 +94,7 @@ export function DayEditor({ day, today, reenter, connectionNotice }: DayEditorPr
         {isOwner && <Button look="tinted" {...buttonFor('submit')} />}
         <DeleteDraft day={day} onDelete={() => actions.press('remove')} />
         {actions.change && <ChangedFiguresDialog company={company} {...actions.change} onSeen={actions.acceptChange} />}
-      </EditorFrame>
+      </FormBody>
     </Formik>
   );
 }
