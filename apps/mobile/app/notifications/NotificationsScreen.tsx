@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryPlaceholder, StaleNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
+import { LIST_SPACING } from '@/components/ui/list-spacing';
+import { usePullToRefresh } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { markRead, useNotifications } from '@/hooks/notifications/useNotifications';
@@ -61,7 +62,7 @@ export function NotificationsScreen(): ReactNode {
         data={items}
         renderItem={({ item }) => <NotificationCard notification={item} />}
         refreshControl={usePullToRefresh(query.refetch)}
-        contentContainerClassName={BODY_SPACING}
+        {...LIST_SPACING}
         ListHeaderComponent={
           <View className="-mb-2 gap-2">
             <PermissionNotice />

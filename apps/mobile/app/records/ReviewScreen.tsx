@@ -7,7 +7,8 @@ import { ReviewRow } from '@/components/records/review/ReviewRow';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
+import { LIST_SPACING } from '@/components/ui/list-spacing';
+import { usePullToRefresh } from '@/components/ui/ScrollBody';
 import { Footer } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
@@ -60,7 +61,7 @@ export function ReviewScreen(): ReactNode {
         windowSize={3}
         refreshControl={usePullToRefresh(useRefreshCompany(company.id))}
         ListHeaderComponent={<QueryView query={query}>{() => summary}</QueryView>}
-        contentContainerClassName={BODY_SPACING}
+        {...LIST_SPACING}
       />
       {first && (
         <Footer>

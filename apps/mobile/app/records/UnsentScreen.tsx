@@ -6,7 +6,7 @@ import { STATUSES } from '@/components/records/statuses';
 import { UnsentDay } from '@/components/records/unsent/UnsentDay';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { BODY_SPACING } from '@/components/ui/ScrollBody';
+import { LIST_SPACING } from '@/components/ui/list-spacing';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useDrafts } from '@/hooks/records/useUnsent';
 import { groupByDay } from '@/lib/draft-queue/day-state';
@@ -58,7 +58,7 @@ export function UnsentScreen(): ReactNode {
             />
           ) : null
         }
-        contentContainerClassName={BODY_SPACING}
+        {...LIST_SPACING}
       />
     </Screen>
   );

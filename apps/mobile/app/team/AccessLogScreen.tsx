@@ -4,7 +4,8 @@ import { LogEntryRow } from '@/components/team/LogEntryRow';
 import { Button } from '@/components/ui/Button';
 import { QueryView, StaleNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
+import { LIST_SPACING } from '@/components/ui/list-spacing';
+import { usePullToRefresh } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useAccessLog, useOwnedCompanies } from '@/hooks/team/useTeam';
 import { logEntries } from '@/lib/team/access-log';
@@ -20,7 +21,7 @@ export function AccessLogScreen(): ReactNode {
         data={entries}
         renderItem={({ item }) => <LogEntryRow entry={item} companies={companies} />}
         refreshControl={usePullToRefresh(query.refetch)}
-        contentContainerClassName={BODY_SPACING}
+        {...LIST_SPACING}
         ListHeaderComponent={entries.length > 0 ? <StaleNotice query={query} /> : null}
         ListEmptyComponent={
           <QueryView query={query}>

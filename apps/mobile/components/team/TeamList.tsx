@@ -2,7 +2,8 @@ import type { Company } from '@insights/domain/schemas/companies';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
-import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
+import { LIST_SPACING } from '@/components/ui/list-spacing';
+import { usePullToRefresh } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import type { TeamRow } from '@/lib/team/team-rows';
 import { InviteCard } from './InviteCard';
@@ -48,10 +49,10 @@ export function TeamList({ rows, companies, within, header, footer, onRefresh }:
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         refreshControl={usePullToRefresh(onRefresh)}
-        contentContainerClassName={BODY_SPACING}
+        {...LIST_SPACING}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        ListFooterComponentStyle={{ paddingBottom: ADD_BUTTON_CLEARANCE }}
+        ListFooterComponentStyle={[LIST_SPACING.ListFooterComponentStyle, { paddingBottom: ADD_BUTTON_CLEARANCE }]}
       />
       {question && <TeamDialog question={question} companies={companies} onClose={() => setQuestion(null)} />}
     </>

@@ -18,7 +18,7 @@ export function usePullToRefresh(
   );
 }
 
-/** For a list's `contentContainerClassName` too. */
+/** A FlatList takes `LIST_SPACING` instead. */
 export const BODY_SPACING = 'grow gap-3 p-4';
 
 interface ScrollBodyProps {
