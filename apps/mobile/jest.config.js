@@ -7,6 +7,8 @@ function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = preset.transform[SOURCE];
   const [libraries, ...otherIgnored] = preset.transformIgnorePatterns;
+  // The tests run the app as the React Compiler leaves it, as phones do.
+  const caller = { ...babelOptions.caller, supportsReactCompiler: true };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -16,7 +18,7 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     // There is no XMLHttpRequest here, so requests leave through Node.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
-    transform: { [SOURCE]: [transformer, { ...babelOptions, plugins: ['dynamic-import-node'] }] },
+    transform: { [SOURCE]: [transformer, { ...babelOptions, caller, plugins: ['dynamic-import-node'] }] },
     transformIgnorePatterns: [libraries.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`), ...otherIgnored],
   };
 }

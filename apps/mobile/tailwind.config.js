@@ -16,6 +16,8 @@ const paletteVariables = plugin(({ addBase }) =>
 module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // Without this, a browser sets fifty unused variables on every element.
+  experimental: { optimizeUniversalDefaults: process.env.NATIVEWIND_OS === 'web' },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -3,3 +3,9 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* Every view is a layer of its own, and each tap is tested against them all. Those inside a button need none. */
+button :not(.absolute, .relative) {
+  position: static;
+  z-index: auto;
+}

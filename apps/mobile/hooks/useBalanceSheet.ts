@@ -1,5 +1,4 @@
 import { connectorSecretSchema, snapshotSchema, type Snapshot } from '@insights/domain/schemas/snapshots';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -11,6 +10,7 @@ import { ask, companyPath } from '@/lib/api';
 import { ApiError } from '@/lib/api-error';
 import { companyKey } from '@/lib/query-cache';
 import { COMPANIES_KEY } from './useCompanies';
+import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 function noneYet(error: unknown): null {
   if (error instanceof ApiError && error.detail.code === 'not_found') return null;
@@ -19,12 +19,13 @@ function noneYet(error: unknown): null {
 
 /** Null until the connector's first sync. */
 export function useLatestSnapshot(companyId: string): UseQueryResult<Snapshot | null> {
+  const queryKey = companyKey(companyId, 'snapshot');
+  useRefreshOnReturn(queryKey);
   return useQuery({
-    queryKey: companyKey(companyId, 'snapshot'),
+    queryKey,
     queryFn: () => ask(snapshotSchema, { path: companyPath(companyId, '/snapshots/latest') }).catch(noneYet),
-    // Snapshots arrive from another machine, and the tab stays mounted, so each return to it looks again.
+    // Snapshots arrive from another machine, so each return to the tab looks again.
     staleTime: 0,
-    subscribed: useIsFocused(),
   });
 }
 

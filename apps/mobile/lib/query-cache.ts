@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type QueryKey, type QueryPersister } from '@tanstack/react-query';
 import { CACHE_PREFIX, CacheStorage } from './cache-storage';
 
 /** Raise this when a reply's shape changes; older entries are then fetched anew. */
@@ -12,6 +12,12 @@ export function companyKey(companyId: string, ...rest: unknown[]): QueryKey {
   return ['company', companyId, ...rest];
 }
 
+/** Figures that are already known are drawn first, and asked for again after that. */
+const afterWhatIsKnown: QueryPersister = async (fetch, context, query) => {
+  if (query.state.data !== undefined) await new Promise((resolve) => setTimeout(resolve));
+  return fetch(context);
+};
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -22,6 +28,7 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: true,
         staleTime: FRESH_FOR_MS,
         gcTime: Infinity,
+        persister: afterWhatIsKnown,
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

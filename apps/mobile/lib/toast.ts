@@ -2,12 +2,15 @@ import { AccessibilityInfo } from 'react-native';
 import { Toast } from 'react-native-toast-notifications';
 import { problemOf } from './api-error';
 
-/** The screen answers the tap first, and the toasts just hidden are gone by then. */
+/** The toasts just hidden are gone by then. */
 const SHOW_AFTER_MS = 100;
 
 function show(message: string, type: 'success' | 'danger'): void {
-  Toast.hideAll();
-  setTimeout(() => Toast.show(message, { type }), SHOW_AFTER_MS);
+  // The screen answers the tap first.
+  setTimeout(() => {
+    Toast.hideAll();
+    setTimeout(() => Toast.show(message, { type }), SHOW_AFTER_MS);
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

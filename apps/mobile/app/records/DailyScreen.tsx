@@ -1,6 +1,6 @@
 import { monthOf, type Day, type Month } from '@insights/domain/calendar';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AddDayDialog } from '@/components/records/list/AddDayDialog';
 import { DailyMenu } from '@/components/records/list/DailyMenu';
@@ -11,10 +11,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
 import { useToday } from '@/hooks/useToday';
-
-// A change of month leaves these as they are.
-const AddRecord = memo(AddButton);
-const ViewSwitch = memo(IconButton);
 
 function CompanyDays(): ReactNode {
   const navigation = useNavigation();
@@ -28,9 +24,7 @@ function CompanyDays(): ReactNode {
   const month = earlierMonth ?? monthOf(today);
 
   const showMonth = (chosen: Month): void => setEarlierMonth(chosen === monthOf(today) ? null : chosen);
-  const openDay = useCallback((date: Day) => navigation.navigate('Record', { date }), [navigation]);
-  const switchView = useCallback(() => setAsCalendar((was) => !was), []);
-  const startAdding = useCallback(() => setAdding(true), []);
+  const openDay = (date: Day): void => navigation.navigate('Record', { date });
   const addDay = (date: Day): void => {
     setAdding(false);
     showMonth(monthOf(date));
@@ -44,15 +38,15 @@ function CompanyDays(): ReactNode {
         <View className="flex-1">
           <MonthStepper {...monthChoice} />
         </View>
-        <ViewSwitch
+        <IconButton
           bare
           icon={asCalendar ? 'view-list' : 'calendar-month'}
           label={asCalendar ? 'Show as a list' : 'Show as a calendar'}
-          onPress={switchView}
+          onPress={() => setAsCalendar(!asCalendar)}
         />
       </View>
       <MonthList month={month} today={today} asCalendar={asCalendar} onOpen={openDay} />
-      {canEdit && <AddRecord label="Add record" onPress={startAdding} />}
+      {canEdit && <AddButton label="Add record" onPress={() => setAdding(true)} />}
       {adding && (
         <AddDayDialog
           companyId={company.id}

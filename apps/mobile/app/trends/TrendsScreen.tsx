@@ -1,6 +1,6 @@
 import { closedAmounts, type TrendPeriod } from '@insights/domain/trend-period';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TrendChart } from '@/components/trends/TrendChart';
 import { TrendControls } from '@/components/trends/TrendControls';
@@ -11,7 +11,7 @@ import { classes } from '@/components/ui/classes';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
+import { BODY_SPACING, ScrollBody } from '@/components/ui/ScrollBody';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useRefreshCompany } from '@/hooks/useCompanies';
 import { useTrendChoice } from '@/hooks/trends/useTrendChoice';
@@ -22,15 +22,12 @@ function TrendsBody({ asTable }: { asTable: boolean }): ReactNode {
   const { currency } = company;
   const [choice, choose] = useTrendChoice(company.id);
   const stepped = useTrendPeriod(company, choice);
-  const refreshControl = usePullToRefresh(useRefreshCompany(company.id));
+  const refresh = useRefreshCompany(company.id);
   const page = useRef<ScrollView>(null);
-  const isolate = useCallback(
-    (slot: number | null) => {
-      choose({ slot });
-      page.current?.scrollTo({ y: 0 });
-    },
-    [choose],
-  );
+  const isolate = (slot: number | null): void => {
+    choose({ slot });
+    page.current?.scrollTo({ y: 0 });
+  };
 
   const { error, dataUpdatedAt, refetch, isPlaceholderData } = stepped.query;
   const categories = stepped.period?.categories ?? [];
@@ -66,9 +63,9 @@ function TrendsBody({ asTable }: { asTable: boolean }): ReactNode {
 
   if (asTable) return <View className={classes(BODY_SPACING, 'flex-1')}>{body}</View>;
   return (
-    <ScrollView ref={page} tabIndex={0} refreshControl={refreshControl} contentContainerClassName={BODY_SPACING}>
+    <ScrollBody ref={page} onRefresh={refresh}>
       {body}
-    </ScrollView>
+    </ScrollBody>
   );
 }
 

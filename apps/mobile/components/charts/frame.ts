@@ -27,6 +27,9 @@ export interface Frame {
   };
 }
 
+/** Finer than a screen can show. Longer numbers only make a path slower to write and to read. */
+const toTenth = (points: number): number => Math.round(points * 10) / 10;
+
 export function frameOf(width: number, columns: number, highest: Money, currency: string): Frame {
   const ticks = amountTicks(highest);
   const ceiling = Math.max(...ticks);
@@ -41,8 +44,8 @@ export function frameOf(width: number, columns: number, highest: Money, currency
     ticks,
     currency,
     plot,
-    x: (column) => plot.left + (column + 0.5) * columnWidth,
-    y: (amount) => plot.bottom - (amount / ceiling) * (plot.bottom - plot.top),
+    x: (column) => toTenth(plot.left + (column + 0.5) * columnWidth),
+    y: (amount) => toTenth(plot.bottom - (amount / ceiling) * (plot.bottom - plot.top)),
     victory: {
       standalone: false,
       width,

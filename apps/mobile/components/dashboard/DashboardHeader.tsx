@@ -1,20 +1,21 @@
 import { dayLabel } from '@insights/domain/date-labels';
 import { wallClock } from '@insights/domain/time-zone';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { useServerClock } from '@/hooks/useServerClock';
 import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
 import { deviceTimeZone } from '@/lib/device/locale';
-import { serverNow, toggleFiguresHidden } from '@/store/device';
+import { toggleFiguresHidden } from '@/store/device';
 
-function greeting(): string {
-  const { hour } = wallClock(deviceTimeZone(), serverNow());
+function greetingAt(now: number, timeZone: string): string {
+  const { hour } = wallClock(timeZone, now);
   if (hour < 12) return 'Good morning';
   return hour < 17 ? 'Good afternoon' : 'Good evening';
 }
@@ -22,12 +23,14 @@ function greeting(): string {
 export function DashboardHeader({ figuresHidden }: { figuresHidden: boolean }): ReactNode {
   const navigation = useNavigation();
   const { displayName } = useUser();
+  const [timeZone] = useState(deviceTimeZone);
+  const greeting = useServerClock((now) => greetingAt(now, timeZone));
   const today = useToday(useActiveCompany().timeZone);
   return (
     <View className="flex-row items-center gap-2 pl-1">
       <View className="flex-1">
         <Text variant="title" role="heading" numberOfLines={2}>
-          {greeting()}, {displayName.split(' ')[0]}
+          {greeting}, {displayName.split(' ')[0]}
         </Text>
         <Text variant="secondary">{dayLabel(today, 'long')}</Text>
       </View>

@@ -35,7 +35,7 @@ const TabButton = memo(function TabButton(props: TabButtonProps): ReactNode {
       onPress={() => navigate(name)}
       className="min-h-14 grow items-center justify-center gap-0.5 py-1.5"
     >
-      <View className="w-14 items-center">
+      <View className="relative w-14 items-center">
         <Icon name={icon} size={24} colour={chosen ? 'brandInk' : 'muted'} />
         {unsent && <View className="absolute -top-0.5 left-2.5 h-3 w-3 rounded-full border-2 border-card bg-unsent" />}
         {count > 0 && (

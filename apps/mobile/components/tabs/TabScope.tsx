@@ -1,7 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { classes } from '@/components/ui/classes';
 import { ActiveCompanyContext, useActiveCompany } from '@/hooks/useActiveCompany';
+
+// The navigator switches pointer events off and on, which would restyle all that inherits them.
+const TAB = 'flex-1 web:[&>*]:pointer-events-auto';
 
 /**
  * Keeps hidden tabs out of the way of the one on show. At a change of company they catch up behind it, and a browser,
@@ -12,7 +16,7 @@ export function TabScope({ children }: { children: ReactNode }): ReactNode {
   const company = useActiveCompany();
   const caughtUp = useDeferredValue(company);
   return (
-    <View className={focused ? 'flex-1 web:[contain:strict]' : 'flex-1 web:[content-visibility:hidden]'}>
+    <View className={classes(TAB, focused ? 'web:[contain:strict]' : 'web:[content-visibility:hidden]')}>
       <ActiveCompanyContext value={focused ? company : caughtUp}>{children}</ActiveCompanyContext>
     </View>
   );

@@ -6,8 +6,8 @@ import { periodOf, rangeOf, type DailyAmounts, type TrendPeriod } from '@insight
 import { summarise } from '@insights/domain/trend-summary';
 import { COMPARED_WITH } from '@insights/domain/trend-wording';
 import { counted } from '@insights/domain/wording';
-import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { barsPath, stubsPath } from '@/components/charts/bar-path';
@@ -81,7 +81,7 @@ interface GlanceProps extends Pick<TrendChoice, 'span' | 'comparison'> {
   hidden: boolean;
 }
 
-const Glance = memo(function Glance({ hidden, span, comparison }: GlanceProps): ReactNode {
+function Glance({ hidden, span, comparison }: GlanceProps): ReactNode {
   const navigation = useNavigation();
   const { id, currency } = useActiveCompany();
   const { data: history, error } = useSalesHistory(id, span);
@@ -114,13 +114,13 @@ const Glance = memo(function Glance({ hidden, span, comparison }: GlanceProps): 
         ))}
     </TouchableCard>
   );
-});
+}
 
 /** The dashboard's glance at the range that the user last chose. It also fills the cache that Trends opens from. */
 export function TrendCard({ hidden }: { hidden: boolean }): ReactNode {
   const [choice] = useTrendChoice(useActiveCompany().id);
   const lagging = useDeferredValue(choice);
   // While Trends covers this card, the chart there is redrawn first.
-  const { span, comparison } = useNavigation().isFocused() ? choice : lagging;
+  const { span, comparison } = useIsFocused() ? choice : lagging;
   return <Glance {...{ hidden, span, comparison }} />;
 }

@@ -7,14 +7,15 @@ import { frameOf, highestOf } from '@/components/charts/frame';
 import { TouchLayer } from '@/components/charts/TouchLayer';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { Card } from '@/components/ui/Card';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useColours } from '@/hooks/useColours';
 import type { Choose } from '@/hooks/trends/useTrendChoice';
 import type { LineKey, TrendChoice } from '@/store/trend-choices';
 import { CategoryLegend } from './CategoryLegend';
-import { CursorContext } from './cursor-context';
 import { DaySlider } from './DaySlider';
 import { drawingOf, marksOf, type Marks } from './drawing';
 import { GuideLegend } from './GuideLegend';
+import { LegendContext } from './legend-context';
 import { DayReadout, PeriodReadout } from './Readout';
 import { TrendPlot } from './TrendPlot';
 import { useDayCursor } from './useDayCursor';
@@ -49,6 +50,7 @@ export function TrendChart({
 }: TrendChartProps): ReactNode {
   const colours = useColours();
   const width = useChartWidth();
+  const isDrawn = useAfterFirstFrame();
   const { dates } = period;
   const { day, moveTo, clear, openRecord } = useDayCursor(dates);
 
@@ -84,13 +86,13 @@ export function TrendChart({
           onClear={clear}
         />
       )}
-      <CursorContext value={day}>
+      <LegendContext value={{ drawing, day, currency }}>
         <CategoryLegend {...legend} currency={currency} />
-      </CursorContext>
+      </LegendContext>
       <DaySlider summary={summary} days={dates.length} picked={picked} onDay={moveTo}>
         <TrendPlot frame={frame} dates={dates} marks={marks} />
         {day !== null && <ColumnCursor frame={frame} column={day} points={pointsOn(marks, day)} />}
-        <TouchLayer frame={frame} onColumn={moveTo} />
+        {isDrawn && <TouchLayer frame={frame} onColumn={moveTo} />}
       </DaySlider>
       <GuideLegend {...legend} />
     </Card>

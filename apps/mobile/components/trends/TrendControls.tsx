@@ -1,7 +1,7 @@
 import { categoryLabel } from '@insights/domain/categories';
 import { rangeLabel } from '@insights/domain/date-labels';
 import { TREND_SPANS, type TrendCategory, type TrendSpan } from '@insights/domain/trend-series';
-import { memo, useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChipRow, ValueChip, type Choice } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,7 +22,7 @@ function dotOf(slot: number | null): ReactNode {
   return slot !== null && <CategoryDot slot={slot} />;
 }
 
-const ShapeSwitch = memo(function ShapeSwitch({ bars, choose }: { bars: boolean; choose: Choose }): ReactNode {
+function ShapeSwitch({ bars, choose }: { bars: boolean; choose: Choose }): ReactNode {
   return (
     <IconButton
       bare
@@ -32,7 +32,7 @@ const ShapeSwitch = memo(function ShapeSwitch({ bars, choose }: { bars: boolean;
       onPress={() => choose({ bars: !bars })}
     />
   );
-});
+}
 
 interface TrendControlsProps {
   stepped: SteppedPeriod;
@@ -47,13 +47,10 @@ interface TrendControlsProps {
 export function TrendControls({ stepped, choice, slot, charted, choose }: TrendControlsProps): ReactNode {
   const categories = stepped.period?.categories ?? [];
   const { backToToday } = stepped;
-  const chooseSpan = useCallback(
-    (span: TrendSpan) => {
-      backToToday();
-      choose({ span });
-    },
-    [backToToday, choose],
-  );
+  const chooseSpan = (span: TrendSpan): void => {
+    backToToday();
+    choose({ span });
+  };
   const chooseSlot = useCallback((chosen: number | null) => choose({ slot: chosen }), [choose]);
   return (
     <View className="-my-2">

@@ -22,7 +22,7 @@ interface TrendPlotProps {
 export const TrendPlot = memo(function TrendPlot({ frame, dates, marks }: TrendPlotProps): ReactNode {
   const labels = dates.length > A_WEEK ? DATE_LABELS : WEEKDAY_LABELS;
   return (
-    <View aria-hidden testID="plot">
+    <View aria-hidden testID="plot" className="pointer-events-none">
       <ChartFrame frame={frame} labelWidth={labels.width} labelOf={(day) => labels.of(dates[day] as Day)}>
         <StackedBars frame={frame} layers={marks.bars} />
         {marks.lines.map(({ key, ...line }) => (

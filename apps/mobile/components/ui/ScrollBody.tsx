@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, type RefreshControlProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform, RefreshControl, ScrollView, type RefreshControlProps } from 'react-native';
 import { useColours } from '@/hooks/useColours';
 
 /** For a list's `refreshControl`. It spins for a pull alone, not for a refresh in the background. */
@@ -8,7 +8,8 @@ export function usePullToRefresh(
 ): ReactElement<RefreshControlProps> | undefined {
   const colours = useColours();
   const [pulled, setPulled] = useState(false);
-  if (!refresh) return undefined;
+  // In a browser it does nothing but wrap the list in a second one.
+  if (!refresh || Platform.OS === 'web') return undefined;
   const onRefresh = (): void => {
     setPulled(true);
     void refresh().finally(() => setPulled(false));
@@ -21,20 +22,24 @@ export function usePullToRefresh(
 /** A FlatList takes `LIST_SPACING` instead. */
 export const BODY_SPACING = 'grow gap-3 p-4';
 
+/** For a scroll view. As a flex box, a browser would lay all its content out twice at any change inside it. */
+export const LAID_OUT_ONCE = 'web:block web:[&>*]:min-h-full';
+
 interface ScrollBodyProps {
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
-export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactNode {
+export function ScrollBody({ onRefresh, ...props }: ScrollBodyProps): ReactNode {
   return (
     <ScrollView
       tabIndex={0}
       refreshControl={usePullToRefresh(onRefresh)}
       keyboardShouldPersistTaps="handled"
+      className={LAID_OUT_ONCE}
       contentContainerClassName={BODY_SPACING}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }

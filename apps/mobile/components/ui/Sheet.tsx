@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HeaderProps } from './Header';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Screen } from './Screen';
+import { LAID_OUT_ONCE } from './ScrollBody';
 
 /** Room for a field's error under it. */
 const GAP_UNDER_FIELD = 56;
@@ -27,6 +28,7 @@ export function FormBody({ footer, children }: FormBodyProps): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + GAP_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
+        className={LAID_OUT_ONCE}
         contentContainerStyle={styles.body}
       >
         {children}

@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 import { classes } from './classes';
+import { Pressable } from './pressable';
 
-export interface TouchableProps extends PressableProps {
+export interface TouchableProps {
   /** What a screen reader says. */
   label: string;
+  role?: 'button' | 'checkbox' | 'radio' | 'tab';
+  'aria-busy'?: boolean;
+  'aria-checked'?: boolean;
+  'aria-selected'?: boolean;
+  disabled?: boolean;
+  className?: string;
+  testID?: string;
+  onPress?: () => void;
+  children?: ReactNode;
 }
 
 /** Everything that can be tapped is built on this, so each has a label, a role and a pressed look. */

@@ -12,10 +12,12 @@ import { prefsQuery } from './useNotificationPrefs';
 import { monthQuery } from '../records/useRecords';
 import { usePendingSaves } from '../records/useUnsent';
 
+// Both hooks read the clock as they draw, so the compiler must not keep their results.
 const todayOf = ({ timeZone }: Company): Day => todayIn(timeZone, serverNow());
 
 /** The companies whose days this user enters. A save that is still on this phone counts as entered. */
 function useRemindedCompanies(enabled: boolean): RemindedCompany[] {
+  'use no memo';
   const switchedOn = useQuery({ ...prefsQuery, enabled }).data?.enabledTypes.includes('entry_reminder');
   const all = useCompanies().data?.items ?? [];
   const companies = enabled && switchedOn ? all.filter(({ role }) => roleAllows(role, 'editDrafts')) : [];
@@ -29,6 +31,7 @@ function useRemindedCompanies(enabled: boolean): RemindedCompany[] {
 
 /** Keeps the phone's own 20:00 reminders in step with what the app knows. Not `enabled`, it cancels them. */
 export function useReminders(enabled: boolean): void {
+  'use no memo';
   // Time has passed whenever the app comes back, so the plan is drawn up anew.
   useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const offsetMs = useDevice((state) => state.clockOffsetMs);

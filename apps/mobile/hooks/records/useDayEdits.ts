@@ -69,7 +69,8 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy, onD
       .catch(() => undefined);
     if (!next) return undefined;
     await discardReplaced(edit);
-    void uploader.run();
+    // The Pending row is drawn first.
+    setTimeout(() => void uploader.run());
     return next;
   }
 

@@ -3,16 +3,12 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { dayStateOf, groupByDay, type DayState } from '@/lib/draft-queue/day-state';
 import { dayKey, type DayCopy } from '@/lib/draft-queue/formats';
-import { useMonthRecords, type Freshness, type RecordsQuery } from './useRecords';
+import { useMonthRecords, type RecordsQuery } from './useRecords';
 import { useDrafts, useQueuedActions } from './useUnsent';
 
 /** Every day of a month, first to last. Until `query` has data, a day without a record may well have one. */
-export function useMonthDays(
-  companyId: string,
-  month: Month,
-  freshness?: Freshness,
-): { query: RecordsQuery; days: DayState[] } {
-  const query = useMonthRecords(companyId, month, freshness);
+export function useMonthDays(companyId: string, month: Month): { query: RecordsQuery; days: DayState[] } {
+  const query = useMonthRecords(companyId, month);
   const actions = useQueuedActions(({ company, date }) => company.id === companyId && monthOf(date) === month);
   const days = useMemo(() => {
     const records = new Map(query.data?.map((record) => [record.date, record]));

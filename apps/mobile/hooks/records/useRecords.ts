@@ -11,7 +11,7 @@ import { recordPath } from '@/lib/records/record-api';
 import { cacheIfNewer, monthKey, reviewKey } from '@/lib/records/record-cache';
 
 export type RecordsQuery = UseQueryResult<DailyRecord[]>;
-export type Freshness = Pick<UseQueryOptions<DailyRecord[]>, 'refetchOnMount' | 'subscribed'>;
+type Freshness = Pick<UseQueryOptions<DailyRecord[]>, 'refetchOnMount'>;
 
 export function monthQuery(companyId: string, month: Month): UseQueryOptions<DailyRecord[]> {
   const request = { path: companyPath(companyId, '/records'), params: { month } };

@@ -36,7 +36,8 @@ test('a screen reader hears a summary, and steps a day at a time', async () => {
 
 test('a tap and a drag pick the nearest day, also past the edges', async () => {
   await openTrends();
-  act(() => fireGestureHandler(getByGestureTestId('chart tap'), [{ x: 0 }]));
+  const tap = await waitFor(() => getByGestureTestId('chart tap'));
+  act(() => fireGestureHandler(tap, [{ x: 0 }]));
   await seeInReadout('₹400');
   act(() => fireGestureHandler(getByGestureTestId('chart drag'), [{ x: 100 }, { x: 200 }, { x: 5000 }]));
   await seeInReadout('₹1,500');

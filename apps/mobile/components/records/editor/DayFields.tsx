@@ -7,11 +7,14 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { figuresIn, firstUnreadable, noteProblem, salesFieldName } from '@/lib/records/day-form';
 import type { DayForm } from '@/lib/draft-queue/formats';
 import { AmountField, type FieldWiring } from './AmountField';
 
 const NOTE = 'note';
+/** More than a phone's screen holds. */
+const FIRST_FIELDS = 14;
 
 const NoteField = memo(function NoteField({ text, wiring }: { text: string; wiring: FieldWiring }): ReactNode {
   return (
@@ -55,6 +58,7 @@ interface FieldsProps {
 /** Hears every keystroke, and hands each field its own text, so that only the one that changed is drawn again. */
 export function AmountFields({ group, company, past, wiring }: FieldsProps & { group: 'sales' | 'costs' }): ReactNode {
   const { values, submitCount } = useFormikContext<DayForm>();
+  const isDrawn = useAfterFirstFrame();
   const norms = useMemo(() => {
     const typedLines = linesOf(company, []).filter(({ isTotal }) => !isTotal);
     return new Map(typedLines.map((line) => [line.key, normOf(line, past) ?? undefined]));
@@ -74,7 +78,7 @@ export function AmountFields({ group, company, past, wiring }: FieldsProps & { g
   const [from, to] = group === 'sales' ? [0, firstCost] : [firstCost, fields.length];
 
   return fields
-    .slice(from, to)
+    .slice(from, isDrawn ? to : Math.min(to, FIRST_FIELDS))
     .map(({ name, line, text }, index) => (
       <AmountField
         key={line.key}

@@ -1,7 +1,7 @@
 import { TOTAL_LABELS, totalsOf, type Totals } from '@insights/domain/figures';
 import type { DecimalMark } from '@insights/domain/money-parse';
 import { useFormikContext } from 'formik';
-import { createContext, memo, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Text } from '@/components/ui/Text';
@@ -30,7 +30,7 @@ function Figure({ total, currency }: { total: keyof Totals; currency: string }):
 }
 
 /** A keystroke passes this by, and redraws the figures alone. */
-const Strip = memo(function Strip({ currency }: { currency: string }): ReactNode {
+function Strip({ currency }: { currency: string }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1 rounded-xl bg-quiet px-3 py-2">
       {TOTALS.map((total) => (
@@ -43,15 +43,12 @@ const Strip = memo(function Strip({ currency }: { currency: string }): ReactNode
       ))}
     </View>
   );
-});
+}
 
 /** Blank while an amount cannot be read, since a total without it would be wrong. */
 export function LiveTotals({ currency, mark }: { currency: string; mark: DecimalMark }): ReactNode {
   const { values } = useFormikContext<DayForm>();
-  const totals = useMemo(
-    () => (firstUnreadable(values, mark) === undefined ? totalsOf(figuresIn(values, mark)) : undefined),
-    [values, mark],
-  );
+  const totals = firstUnreadable(values, mark) === undefined ? totalsOf(figuresIn(values, mark)) : undefined;
   return (
     <TotalsContext value={totals}>
       <Strip currency={currency} />

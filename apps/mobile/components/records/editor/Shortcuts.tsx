@@ -2,7 +2,7 @@ import { dayLabel } from '@insights/domain/date-labels';
 import type { DecimalMark } from '@insights/domain/money-parse';
 import type { PastDay } from '@insights/domain/usual';
 import { useFormikContext } from 'formik';
-import { memo, useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { ChangeForm } from '@/hooks/records/useDayForm';
 import { costsToCopy, hasNoAmounts, withNoTrading } from '@/lib/records/day-form';
@@ -10,15 +10,14 @@ import type { DayForm } from '@/lib/draft-queue/formats';
 import { toast } from '@/lib/toast';
 
 // A shortcut that has nothing to do is disabled and not hidden, so that no field moves under a thumb.
-const Shortcut = memo(function Shortcut(props: { label: string; disabled: boolean; onPress: () => void }): ReactNode {
+function Shortcut(props: { label: string; disabled: boolean; onPress: () => void }): ReactNode {
   return <Button look="plain" size="small" className="-mx-3" {...props} />;
-});
+}
 
 export function NoTrading({ isToday, change }: { isToday: boolean; change: ChangeForm }): ReactNode {
   const { values } = useFormikContext<DayForm>();
-  const fill = useCallback(() => change(withNoTrading), [change]);
   const label = isToday ? 'No trading today' : 'No trading this day';
-  return <Shortcut label={label} disabled={!hasNoAmounts(values)} onPress={fill} />;
+  return <Shortcut label={label} disabled={!hasNoAmounts(values)} onPress={() => change(withNoTrading)} />;
 }
 
 interface CopyCostsProps {
@@ -29,10 +28,10 @@ interface CopyCostsProps {
 
 export function CopyCosts({ source, mark, change }: CopyCostsProps): ReactNode {
   const { values } = useFormikContext<DayForm>();
-  const copy = useCallback(() => {
+  const copy = (): void => {
     change((form) => ({ ...form, ...costsToCopy(form, source, mark) }));
     toast.done(`Copied from ${dayLabel(source.date, 'weekday')}`);
-  }, [change, mark, source]);
+  };
   const nothingToCopy = Object.keys(costsToCopy(values, source, mark)).length === 0;
   return <Shortcut label="Copy costs from the last day" disabled={nothingToCopy} onPress={copy} />;
 }

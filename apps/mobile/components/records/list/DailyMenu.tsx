@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
@@ -7,12 +7,9 @@ import { useCan } from '@/hooks/useActiveCompany';
 import type { MonthChoice } from '../MonthStepper';
 import { MonthJump } from './MonthJump';
 
-const MenuButton = memo(IconButton);
-
 export function DailyMenu({ onChange, ...choice }: MonthChoice): ReactNode {
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
-  const show = useCallback(() => setOpen(true), []);
   const canImport = useCan('importRecords');
   const canExport = useCan('exportRecords');
   const goTo = (route: 'Trends' | 'Import' | 'Export') => (): void => {
@@ -21,7 +18,7 @@ export function DailyMenu({ onChange, ...choice }: MonthChoice): ReactNode {
   };
   return (
     <>
-      <MenuButton icon="more-horiz" label="More for daily records" onPress={show} />
+      <IconButton icon="more-horiz" label="More for daily records" onPress={() => setOpen(true)} />
       {open && (
         <Dialog title="Go to" onClose={() => setOpen(false)}>
           <MonthJump

@@ -18,11 +18,6 @@ import { STATUSES } from '../statuses';
 const NOT_SAVED = 'Typed, not saved';
 const GAP = 'min-h-12 flex-row items-center gap-2 rounded-2xl border border-dashed border-field-line px-4 py-2';
 
-// A browser lays the whole list out again each time that the editor leaves, and can skip what is out of sight.
-const LAID_OUT_WHEN_SEEN = 'web:[content-visibility:auto] web:[contain-intrinsic-size:auto_52px]';
-
-const StatusBadge = memo(Badge);
-
 interface DayRowProps {
   date: Day;
   status: DayStatus;
@@ -63,11 +58,7 @@ export const DayRow = memo(function DayRow({ date, status, sales, caption, onOpe
   const day = dayLabel(date, 'weekday');
   const spoken = [day, STATUSES[status].label, sales !== null && formatMoney(sales, currency), isTyped && NOT_SAVED];
   return (
-    <TouchableCard
-      label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onOpen(date)}
-      className={`gap-1 py-3 ${LAID_OUT_WHEN_SEEN}`}
-    >
+    <TouchableCard label={spoken.filter(Boolean).join(', ')} onPress={() => onOpen(date)} className="gap-1 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="strong">{day}</Text>
         {sales !== null && <Amount amount={sales} currency={currency} className="font-bold" />}
@@ -80,7 +71,7 @@ export const DayRow = memo(function DayRow({ date, status, sales, caption, onOpe
         >
           {isTyped ? NOT_SAVED : caption}
         </Text>
-        <StatusBadge {...STATUSES[status]} />
+        <Badge {...STATUSES[status]} />
       </View>
     </TouchableCard>
   );

@@ -1,17 +1,18 @@
 import type { Day, Month } from '@insights/domain/calendar';
-import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
-import { BODY_SPACING, usePullToRefresh } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useRefreshCompany } from '@/hooks/useCompanies';
 import { useMonthDays } from '@/hooks/records/useDays';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 import { statusOf, type DayState } from '@/lib/draft-queue/day-state';
 import { captionOnRow, salesOnRow, statusesOf } from '@/lib/records/month-view';
+import { monthKey } from '@/lib/records/record-cache';
 import { MonthCalendar } from '../MonthCalendar';
 import { ReviewNotice } from '../ReviewNotice';
 import { UnsentNotice } from '../UnsentNotice';
@@ -59,10 +60,10 @@ interface MonthListProps {
 
 export function MonthList({ month, today, asCalendar, onOpen }: MonthListProps): ReactNode {
   const company = useActiveCompany();
-  // Coming back to the tab subscribes again, which reloads a month that has gone stale.
-  const { query, days } = useMonthDays(company.id, month, { subscribed: useIsFocused() });
+  const { query, days } = useMonthDays(company.id, month);
+  useRefreshOnReturn(monthKey(company.id, month));
   const [filter, setFilter] = useState<Filter>('all');
-  const refreshControl = usePullToRefresh(useRefreshCompany(company.id));
+  const refresh = useRefreshCompany(company.id);
   const list = useRef<ScrollView>(null);
   useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [month]);
 
@@ -75,7 +76,7 @@ export function MonthList({ month, today, asCalendar, onOpen }: MonthListProps):
   );
 
   return (
-    <ScrollView ref={list} tabIndex={0} refreshControl={refreshControl} contentContainerClassName={BODY_SPACING}>
+    <ScrollBody ref={list} onRefresh={refresh}>
       <UnsentNotice />
       <ReviewNotice />
       <QueryView query={query}>{(records) => <MonthSummary records={records} currency={company.currency} />}</QueryView>
@@ -98,6 +99,6 @@ export function MonthList({ month, today, asCalendar, onOpen }: MonthListProps):
         </>
       )}
       <View style={{ height: ADD_BUTTON_CLEARANCE }} className="-mt-7" />
-    </ScrollView>
+    </ScrollBody>
   );
 }

@@ -2,7 +2,7 @@ import { TOTAL_LABELS } from '@insights/domain/figures';
 import type { DailyRecord } from '@insights/domain/schemas/records';
 import { counted } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
@@ -12,18 +12,13 @@ import { closedTotals } from '@/lib/records/month-view';
 
 const BELOW_SALES = ['netRevenue', 'ebitda', 'profitBeforeTax'] as const;
 
-const TrendsButton = memo(function TrendsButton(): ReactNode {
-  const navigation = useNavigation();
-  const showTrends = (): void => navigation.navigate('Trends');
-  return <Button look="tinted" size="small" icon="show-chart" label="Trends" onPress={showTrends} />;
-});
-
 interface MonthSummaryProps {
   records: DailyRecord[];
   currency: string;
 }
 
-export const MonthSummary = memo(function MonthSummary({ records, currency }: MonthSummaryProps): ReactNode {
+export function MonthSummary({ records, currency }: MonthSummaryProps): ReactNode {
+  const navigation = useNavigation();
   const totals = closedTotals(records);
   return (
     <Card testID="month totals" className="gap-3">
@@ -32,7 +27,13 @@ export const MonthSummary = memo(function MonthSummary({ records, currency }: Mo
           <Text variant="secondary">Sales in {counted(totals.closedDays, 'closed day')}</Text>
           <Amount variant="figure" amount={totals.grossSales} currency={currency} />
         </View>
-        <TrendsButton />
+        <Button
+          look="tinted"
+          size="small"
+          icon="show-chart"
+          label="Trends"
+          onPress={() => navigation.navigate('Trends')}
+        />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-t border-line pt-3">
         {BELOW_SALES.map((total) => (
@@ -44,4 +45,4 @@ export const MonthSummary = memo(function MonthSummary({ records, currency }: Mo
       </View>
     </Card>
   );
-});
+}

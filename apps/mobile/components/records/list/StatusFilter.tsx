@@ -1,5 +1,5 @@
 import type { Day } from '@insights/domain/calendar';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ChipRow } from '@/components/ui/Chip';
 import type { DayStatus } from '@/lib/draft-queue/day-state';
 import { STATUSES } from '../statuses';
@@ -15,7 +15,7 @@ interface StatusFilterProps {
   onChange: (filter: Filter) => void;
 }
 
-export const StatusFilter = memo(function StatusFilter({ statuses, value, onChange }: StatusFilterProps): ReactNode {
+export function StatusFilter({ statuses, value, onChange }: StatusFilterProps): ReactNode {
   const choices = ORDER.flatMap((status) => {
     const count = [...statuses.values()].filter((other) => other === status).length;
     return count > 0 || status === value ? [{ value: status, label: `${STATUSES[status].label} ${count}` }] : [];
@@ -28,4 +28,4 @@ export const StatusFilter = memo(function StatusFilter({ statuses, value, onChan
       onChange={onChange}
     />
   );
-});
+}
