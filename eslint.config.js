@@ -60,6 +60,20 @@ export default defineConfig(
       'max-lines': ['error', 300],
     },
   },
+  {
+    files: ['apps/mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXOpeningElement:matches([name.name='Text'], :has(> JSXAttribute[name.name='className']))
+            > JSXAttribute[name.name='style'] > JSXExpressionContainer > ArrayExpression`.replace(/\s+/g, ' '),
+          message:
+            'NativeWind adds the classes to this array, which the compiler keeps, so old ones stay. Use an object.',
+        },
+      ],
+    },
+  },
   { files: ['packages/domain/src/**'], rules: { 'import/no-nodejs-modules': 'error' } },
   {
     files: TESTS,

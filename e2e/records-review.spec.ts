@@ -136,3 +136,27 @@ test("the owner's own edit does not close over figures that they have not seen",
   await button(page, 'Close record').click();
   await expect(kpi(page, 'MTD sales')).toContainText('₹340');
 });
+
+test('figures that reach an untouched editor in the background are shown before the day closes', async ({
+  server,
+  owner,
+  company,
+  openApp,
+}) => {
+  const clerk = await company.addMember('entry');
+  await company.save('2026-05-09', 100, clerk);
+  const page = await openApp(owner, { company, path: DAILY });
+  await dayRow(page, 'Sat, 9 May, Draft, ₹100').waitFor();
+  await company.save('2026-05-09', 300, clerk);
+  server.switches.delayMs = 500;
+  await dayRow(page, 'Sat, 9 May').click();
+  await expect(field(page, 'Retail')).toHaveValue('300');
+  server.switches.delayMs = 0;
+
+  await button(page, 'Close record').click();
+  await expect(page.getByRole('dialog')).toContainText('₹100 → ₹300');
+  expect(await historyOf(company, owner, '2026-05-09')).toEqual(['saved', 'saved']);
+  await button(page, 'Look again').click();
+  await button(page, 'Close record').click();
+  await expect(dayRow(page, 'Sat, 9 May, Closed, ₹300')).toBeVisible();
+});

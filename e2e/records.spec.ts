@@ -110,6 +110,7 @@ test('the list filters a month, shows it as a calendar and reaches earlier ones'
   await owner.ok('POST', `${company.dayPath('2026-05-09')}/submit`);
   const page = await openApp(owner, { company, path: DAILY });
   await expect(shown(page, 'month totals')).toContainText('₹5,61,519.50');
+  await expect(dayRow(page, 'Sun, 10 May, Not entered yet')).toBeVisible();
   await inspectScreen(page, 'daily');
 
   await page.getByRole('radio', { name: 'Missing 3' }).click();
@@ -185,7 +186,11 @@ test('a deleted draft leaves a missing day, and its figures in the history', asy
   expect(await historyOf(company, owner, '2026-05-09')).toEqual(['saved', 'deleted']);
 });
 
-test('the largest amounts fit a narrow phone', async ({ owner, company, openApp }) => {
+test('the largest amounts fit a narrow phone, and a total is red only while it is a loss', async ({
+  owner,
+  company,
+  openApp,
+}) => {
   const most = 9_999_999_999.99;
   await company.close('2026-05-09', { salesByCategory: { Retail: most, Wholesale: most }, directCost: most });
   const page = await openApp(owner, { company, path: DAILY, viewport: { width: 320, height: 640 } });
@@ -202,5 +207,15 @@ test('the largest amounts fit a narrow phone', async ({ owner, company, openApp 
   await button(page, 'Close').click();
   await dayRow(page, 'Sun, 10 May').click();
   await fillDay(page, { Retail: 125000.5, 'Direct costs': 140000 });
+  await expect(field(page, 'Retail').locator('..')).toContainText('₹1,25,000.50');
+  await expect(field(page, 'Retail')).toHaveValue('125000.5');
   await expectNoneCut('narrow-editor');
+
+  const colourOf = (label: string) =>
+    total(page, label)
+      .getByText('₹')
+      .evaluate((one) => getComputedStyle(one).color);
+  expect(await colourOf('EBITDA')).not.toBe(await colourOf('Gross sales'));
+  await fillDay(page, { 'Direct costs': 1 });
+  expect(await colourOf('EBITDA')).toBe(await colourOf('Gross sales'));
 });

@@ -39,7 +39,7 @@ test('an invite explains the roles, is confirmed, goes out, and can be passed on
   await inspectScreen(page, 'invite-confirm');
 
   await button(page, 'Send invite').click();
-  await expect(text(page, 'The invite is on its way')).toBeVisible();
+  await expect(text(page, 'The invite is ready')).toBeVisible();
   await inspectScreen(page, 'invite-sent');
   await server.runJobs();
   const letters = server.messages.filter(({ to }) => to === CLERK);
@@ -73,7 +73,7 @@ test('each mistake gets its message at the field, and the form is kept', async (
     'Enter an email address or a mobile number.',
     'Choose at least one company.',
     'Choose Data Entry or Data View.',
-    'Check the address, the companies and the role.',
+    'First check the address, choose a company and choose a role.',
   ]);
   await expect(contact).toHaveValue('clerk@example');
   await inspectScreen(page, 'invite-errors');

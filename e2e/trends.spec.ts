@@ -119,6 +119,19 @@ test('reopening a day takes it off the chart, and closing it puts it back', asyn
   await expect(headline(page)).toHaveText('₹450');
 });
 
+test('a draft that is still on this phone reads as a draft', async ({ owner, company, openApp }) => {
+  await seedTwoWeeks(company);
+  const page = await openApp(owner, { company, path: TRENDS });
+  await showWeek(page);
+  await page.context().setOffline(true);
+  await tapDay(page, 'Tue');
+  await button(page, 'Add record').click();
+  await field(page, 'Retail').fill('350');
+  await button(page, 'Save draft').click();
+  await expect(headline(page)).toHaveText('Draft, not closed');
+  await expect(button(page, 'Open record')).toBeVisible();
+});
+
 test('a sideways drag moves the cursor, and an upward one scrolls the page', async ({ owner, company, openApp }) => {
   await seedTwoWeeks(company);
   const page = await openApp(owner, { company, path: TRENDS });

@@ -91,6 +91,13 @@ export function periodOf(history: SalesHistory, days: number, comparison: Compar
   };
 }
 
+/** Adds drafts that the server has not heard of. A closed day stays closed. */
+export function withDrafts(period: TrendPeriod, drafts: readonly Day[]): TrendPeriod {
+  const known = new Set([...period.draftDates, ...drafts]);
+  const draftDates = period.dates.filter((date, day) => known.has(date) && period.total.values[day] === null);
+  return { ...period, draftDates };
+}
+
 /** Largest first; equals stay in the order that they were made. */
 export function rankCategories(categories: readonly CategorySales[]): CategorySales[] {
   return categories

@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { CONTACT_KINDS, missingContact } from '@/components/settings/contact-kinds';
-import { NewContactForm } from '@/components/settings/NewContactForm';
 import { CodeForm } from '@/components/sign-in/CodeForm';
+import { ContactForm } from '@/components/sign-in/ContactForm';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -29,14 +29,18 @@ function Steps({ kind }: { kind: ContactKind }): ReactNode {
     await client.invalidateQueries({ queryKey: COMPANIES_KEY });
   };
 
-  if (!codeSent) return <NewContactForm kind={kind} initialContact={contact} onSubmit={requestCode} />;
+  // One kind alone is taken, since the other would replace the contact that the account has.
+  const { schema, field } = CONTACT_KINDS[kind];
+  const hint = 'A code is sent there, to prove that it is yours.';
+  if (!codeSent)
+    return <ContactForm schema={schema} field={{ ...field, hint }} initialContact={contact} onSubmit={requestCode} />;
   return (
     <>
       <Text>Enter the code that was sent to {contact}.</Text>
       <CodeForm {...codeSent} onSubmit={verify} onResend={() => requestContactCode(contact)} />
       <Button
         look="plain"
-        label={`Use another ${CONTACT_KINDS[kind].field.label.toLowerCase()}`}
+        label={`Use another ${field.label.toLowerCase()}`}
         className="-mt-3"
         onPress={() => setCodeSent(null)}
       />

@@ -17,7 +17,7 @@ export function Headline({ text, muted = false }: { text: string; muted?: boolea
       allowFontScaling={false}
       numberOfLines={1}
       className={classes(muted && 'text-muted')}
-      style={[TABULAR_FIGURES, { fontSize, lineHeight: 32 * fontScale }]}
+      style={{ ...TABULAR_FIGURES, fontSize, lineHeight: 32 * fontScale }}
     >
       {text}
     </Text>

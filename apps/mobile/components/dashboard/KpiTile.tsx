@@ -97,7 +97,7 @@ export function KpiTile({ label, icon, tone, kpi, currency, hidden, wide = false
         variant="figure"
         allowFontScaling={false}
         className="text-on-fill"
-        style={[TABULAR_FIGURES, { fontSize: sizeAcross(fullWidth ? 1 : 2), lineHeight: 32 * fontScale }]}
+        style={{ ...TABULAR_FIGURES, fontSize: sizeAcross(fullWidth ? 1 : 2), lineHeight: 32 * fontScale }}
       >
         {figure}
       </Text>

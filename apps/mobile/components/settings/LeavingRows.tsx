@@ -1,10 +1,9 @@
-import { counted } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { UnsentWarning } from '@/components/records/UnsentWarning';
 import { LeaveCompanyRow } from '@/components/team/LeaveCompanyRow';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { useActiveCompanyIfAny } from '@/hooks/useActiveCompany';
 import { useUnsentCount } from '@/hooks/records/useUnsent';
@@ -31,13 +30,10 @@ export function LeavingRows(): ReactNode {
           onConfirm={() => endSession()}
           onClose={() => setAsking(false)}
         >
-          {unsent > 0 && (
-            <Notice
-              tone="warning"
-              title={counted(unsent, 'unsent draft')}
-              message="Unsent drafts stay on this phone, and nobody sees them until you sign in here again."
-            />
-          )}
+          <UnsentWarning
+            count={unsent}
+            fate="Unsent drafts stay on this phone, and nobody sees them until you sign in here again."
+          />
         </ConfirmDialog>
       )}
     </>

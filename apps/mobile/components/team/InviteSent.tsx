@@ -26,15 +26,16 @@ export function InviteSent({ invite }: { invite: Invite }): ReactNode {
   return (
     <Sheet title="Invite someone" footer={footer}>
       <StateMessage
-        icon="mark-email-read"
-        title="The invite is on its way"
+        icon="how-to-reg"
+        title="The invite is ready"
         message={`You will be notified when ${addressOf(invite)} joins.`}
       />
       <Card className="-mt-6">
         <Text selectable>{invite.message}</Text>
       </Card>
       <Text variant="caption">
-        You can pass this on yourself too. It holds no secret: only someone who signs in with that address gets in.
+        Share this too, in case no message reaches them. It holds no secret: only someone who signs in with that address
+        gets in.
       </Text>
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import type { Company } from '@insights/domain/schemas/companies';
-import { counted } from '@insights/domain/wording';
 import { useState, type ReactNode } from 'react';
-import { Notice } from '@/components/ui/Notice';
+import { UnsentWarning } from '@/components/records/UnsentWarning';
 import { LinkRow } from '@/components/ui/Rows';
 import { useLeaveCompany } from '@/hooks/team/useLeaveCompany';
 import { useUnsentCount } from '@/hooks/records/useUnsent';
@@ -32,13 +31,10 @@ export function LeaveCompanyRow({ company }: { company: Company }): ReactNode {
           change={() => leave(company.id).then(() => toast.done(`You left ${company.name}`))}
           onClose={() => setAsking(false)}
         >
-          {unsent > 0 && (
-            <Notice
-              tone="warning"
-              title={counted(unsent, 'unsent draft')}
-              message="Once you leave, unsent drafts cannot reach the company. They stay on this phone as Not applied."
-            />
-          )}
+          <UnsentWarning
+            count={unsent}
+            fate="Once you leave, unsent drafts cannot reach the company. They stay on this phone as Not applied."
+          />
         </ChangeDialog>
       )}
     </>

@@ -97,7 +97,7 @@ export function TrendTable({ period, only, currency }: TrendTableProps): ReactNo
             key={column}
             variant="label"
             className={classes('grow self-center px-3 text-right', column === 0 ? 'font-semibold' : 'font-normal')}
-            style={[TABULAR_FIGURES, { width }]}
+            style={{ ...TABULAR_FIGURES, width }}
           >
             {figures[day]}
           </Text>

@@ -7,6 +7,8 @@ import { Text } from './Text';
 
 export const FIELD_BOX = 'min-h-12 flex-row items-center gap-2 rounded-xl border border-field-line bg-card px-3';
 
+const UNTOUCHABLE = { pointerEvents: 'none' } as const;
+
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   if (!message) return null;
   return (
@@ -48,6 +50,8 @@ export interface FieldProps extends FieldFrameProps, TextInputProps {
   icon?: IconName;
   /** Text inside the box, before what is typed: a currency sign. */
   prefix?: string;
+  /** Covers the box while it is not being typed in: an amount with its digits grouped. */
+  atRest?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -59,6 +63,7 @@ export function Field({
   className,
   icon,
   prefix,
+  atRest,
   onFocus,
   onBlur,
   ...input
@@ -89,6 +94,11 @@ export function Field({
           }}
           {...input}
         />
+        {!focused && atRest && (
+          <View aria-hidden className="absolute inset-0 justify-center rounded-xl bg-card px-3" style={UNTOUCHABLE}>
+            {atRest}
+          </View>
+        )}
       </View>
     </FieldFrame>
   );

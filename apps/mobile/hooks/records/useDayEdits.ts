@@ -1,9 +1,9 @@
-import { withCurrentNames } from '@insights/domain/day-lines';
-import { sameFigures, type Figures } from '@insights/domain/figures';
+import type { Figures } from '@insights/domain/figures';
 import type { Company } from '@insights/domain/schemas/companies';
 import { useQueryClient } from '@tanstack/react-query';
 import { copyOnShow, statusOf, type DayState } from '@/lib/draft-queue/day-state';
 import { dayKey, dayKeyOf, isPending, type Base, type DayCopy, type QueuedAction } from '@/lib/draft-queue/formats';
+import { sameCopy } from '@/lib/records/day-form';
 import { changeSince } from '@/lib/records/record-api';
 import { cacheIfNewer } from '@/lib/records/record-cache';
 import { CLOSING_NEEDS_CONNECTION, closeFailureOf, useDayDecisions, type DayFailure } from './useDayDecisions';
@@ -40,9 +40,7 @@ export function useDayEdits(company: Company, day: DayState, start: DayCopy, onD
 
   // The day may have moved on since typing began, and then even the figures that it began with are a change.
   const isChange = ({ figures }: Edit): boolean =>
-    [start, copyOnShow(day)].some(
-      (copy) => !copy.figures || !sameFigures(figures, withCurrentNames(copy.figures, company)),
-    );
+    [start, copyOnShow(day)].some((copy) => !sameCopy(figures, copy.figures, company));
   const hasPending = (): boolean => queue.actions.some((action) => isPending(action) && dayKeyOf(action) === key);
 
   const dropTyping = (): void => typed.drop(key);

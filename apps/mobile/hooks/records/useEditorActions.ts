@@ -4,7 +4,7 @@ import type { Company } from '@insights/domain/schemas/companies';
 import type { DailyRecord } from '@insights/domain/schemas/records';
 import { onlineManager } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { figuresIn, firstUnreadable, hasNoAmounts, noteProblem } from '@/lib/records/day-form';
+import { figuresIn, firstUnreadable, hasNoAmounts, noteProblem, sameCopy } from '@/lib/records/day-form';
 import type { DayState } from '@/lib/draft-queue/day-state';
 import type { DayForm } from '@/lib/draft-queue/formats';
 import { buzz } from '@/lib/device/haptics';
@@ -40,6 +40,8 @@ interface EditorParts {
 export function useEditorActions({ company, day, form, focus, onDone }: EditorParts): EditorActions {
   const edits = useDayEdits(company, day, form.start, onDone);
   const pressed = useRef<Intent | null>(null);
+  // An untouched form follows the day, so it can come to hold figures that were not there when it was opened.
+  const seen = useRef([form.start.figures]);
   const [busy, setBusy] = useState<Intent | null>(null);
   const [problem, setProblem] = useState<string>();
   const [change, setChange] = useState<EditorActions['change']>();
@@ -54,9 +56,17 @@ export function useEditorActions({ company, day, form, focus, onDone }: EditorPa
   async function run(intent: Intent, values: DayForm): Promise<string | undefined> {
     const fault = intent === 'remove' ? undefined : problemIn(values);
     if (fault !== undefined) return fault;
-    // The others wait only for the disk, too briefly for a spinner.
-    if (intent === 'close') setBusy(intent);
-    const failure = await edits[intent]({ figures: figuresIn(values, form.mark), replaces: values.replaces });
+    const figures = figuresIn(values, form.mark);
+    if (intent === 'close') {
+      if (day.record && !seen.current.some((copy) => sameCopy(copy, form.start.figures, company))) {
+        setChange({ seen: seen.current[0] ?? null, now: day.record });
+        return 'The figures changed after you opened this day.';
+      }
+      seen.current.push(figures);
+      // The others wait only for the disk, too briefly for a spinner.
+      setBusy(intent);
+    }
+    const failure = await edits[intent]({ figures, replaces: values.replaces });
     if (failure?.changedTo) setChange({ seen: form.start.figures, now: failure.changedTo });
     return failure?.problem;
   }
@@ -80,6 +90,7 @@ export function useEditorActions({ company, day, form, focus, onDone }: EditorPa
     problem,
     change,
     acceptChange() {
+      seen.current = [form.shown.figures];
       form.acceptShown();
       setChange(undefined);
       setProblem(undefined);

@@ -1,9 +1,10 @@
 import { addDays, lastDays, type Day, type DayRange } from '@insights/domain/calendar';
 import type { Company } from '@insights/domain/schemas/companies';
-import { periodOf, rangeOf, type SalesHistory, type TrendPeriod } from '@insights/domain/trend-period';
+import { periodOf, rangeOf, withDrafts, type SalesHistory, type TrendPeriod } from '@insights/domain/trend-period';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import type { TrendChoice } from '@/store/trend-choices';
+import { usePendingSaves } from '../records/useUnsent';
 import { useSalesHistory } from './useSalesHistory';
 import { useToday } from '../useToday';
 
@@ -25,7 +26,11 @@ export function useTrendPeriod(company: Company, { span, comparison }: TrendChoi
   const backToToday = useCallback(() => setEnd(undefined), []);
   const query = useSalesHistory(company.id, span, end);
   const history = query.data;
-  const period = useMemo(() => history && periodOf(history, span, comparison), [history, span, comparison]);
+  const saves = usePendingSaves();
+  const period = useMemo(() => {
+    const unsent = saves.filter(({ companyId }) => companyId === company.id).map(({ date }) => date);
+    return history && withDrafts(periodOf(history, span, comparison), unsent);
+  }, [history, span, comparison, saves, company.id]);
 
   const range = period ? rangeOf(period.dates) : lastDays(span, end ?? today);
   const asked = end ? lastDays(span, end) : range;

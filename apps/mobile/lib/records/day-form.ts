@@ -1,6 +1,6 @@
 import type { CategoryNames } from '@insights/domain/categories';
-import { underCurrentNames } from '@insights/domain/day-lines';
-import { AMOUNT_FIELDS, mapAmounts, type Figures } from '@insights/domain/figures';
+import { underCurrentNames, withCurrentNames } from '@insights/domain/day-lines';
+import { AMOUNT_FIELDS, mapAmounts, sameFigures, type Figures } from '@insights/domain/figures';
 import type { Money } from '@insights/domain/money';
 import { parseAmount, spellAmount, type DecimalMark } from '@insights/domain/money-parse';
 import { noteSchema } from '@insights/domain/schemas/records';
@@ -45,6 +45,11 @@ export function formOf(figures: Figures | null, company: CategoryNames, mark: De
 
 export function sameText(a: DayForm, b: DayForm): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** Whether two copies of a day say the same, whatever their categories were called. Null is a day without a record. */
+export function sameCopy(a: Figures | null, b: Figures | null, company: CategoryNames): boolean {
+  return a && b ? sameFigures(withCurrentNames(a, company), withCurrentNames(b, company)) : a === b;
 }
 
 export function noteProblem(note: string): string | undefined {

@@ -42,14 +42,14 @@ export function replacesInvite(team: Team, { contact, companyIds }: InviteTerms)
   );
 }
 
-const FIELD_NAMES = [
-  ['contact', 'the address'],
-  ['companyIds', 'the companies'],
-  ['role', 'the role'],
+const REMEDIES = [
+  ['contact', 'check the address'],
+  ['companyIds', 'choose a company'],
+  ['role', 'choose a role'],
 ] as const;
 
 /** The form is taller than a phone, so the button names the fields whose message may be out of view. */
 export function problemSummary(errors: FormikErrors<InviteValues>): string | undefined {
-  const names = FIELD_NAMES.filter(([field]) => errors[field]).map(([, name]) => name);
-  return names.length > 0 ? `Check ${listed(names)}.` : undefined;
+  const remedies = REMEDIES.filter(([field]) => errors[field]).map(([, remedy]) => remedy);
+  return remedies.length > 0 ? `First ${listed(remedies)}.` : undefined;
 }

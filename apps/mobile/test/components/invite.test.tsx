@@ -65,7 +65,7 @@ test('without a connection the invite waits, and goes when it is sent again', as
   await waitFor(
     () => {
       for (const button of screen.queryAllByRole('button', { name: 'Send invite' })) fireEvent.press(button);
-      expect(screen.getByText('The invite is on its way')).toBeOnTheScreen();
+      expect(screen.getByText('The invite is ready')).toBeOnTheScreen();
     },
     { interval: 500 },
   );

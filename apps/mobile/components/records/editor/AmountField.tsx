@@ -3,7 +3,7 @@ import { parseAmount, type DecimalMark } from '@insights/domain/money-parse';
 import { isFarAbove, type Norm } from '@insights/domain/usual';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
-import { TABULAR_FIGURES } from '@/components/ui/Amount';
+import { Amount, TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 
@@ -50,6 +50,10 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps): R
         label={label}
         prefix={currencySign(currency)}
         placeholder="0"
+        atRest={
+          parsed.ok &&
+          text !== '' && <Amount variant="body" numberOfLines={1} amount={parsed.amount} currency={currency} />
+        }
         value={text}
         error={error}
         keyboardType="decimal-pad"
@@ -57,7 +61,6 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps): R
         returnKeyType="next"
         submitBehavior="submit"
         autoComplete="off"
-
         style={TABULAR_FIGURES}
         onChangeText={(typed) => onChange(name, typed)}
         onSubmitEditing={() => inputs.get(next)?.focus()}

@@ -1,5 +1,3 @@
-import { withCurrentNames } from '@insights/domain/day-lines';
-import { sameFigures } from '@insights/domain/figures';
 import type { Company } from '@insights/domain/schemas/companies';
 import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
@@ -7,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { DayFormState } from '@/hooks/records/useDayForm';
 import type { DayState } from '@/lib/draft-queue/day-state';
+import { sameCopy } from '@/lib/records/day-form';
 import { Changes } from '../Comparison';
 import { DiscardTyping } from '../DiscardTyping';
 
@@ -44,8 +43,7 @@ interface ChangedMeanwhileProps {
 
 /** Someone else has saved or deleted the day since typing began. */
 export function ChangedMeanwhile({ company, day, form: { start, shown } }: ChangedMeanwhileProps): ReactNode {
-  const [from, to] = [start, shown].map(({ figures }) => figures && withCurrentNames(figures, company));
-  if (from && to ? sameFigures(from, to) : !from && !to) return null;
+  if (sameCopy(start.figures, shown.figures, company)) return null;
   return (
     <Card role="status" className="gap-2 border-warning-ink">
       <Text variant="label" className="font-semibold text-warning-ink">

@@ -8,7 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { figuresIn, firstUnreadable } from '@/lib/records/day-form';
 import type { DayForm } from '@/lib/draft-queue/formats';
 
-const TOTALS: (keyof Totals)[] = ['grossSales', 'netRevenue', 'ebitda', 'profitBeforeTax'];
+/** In pairs, so that a narrow phone wraps them two and two. */
+const TOTALS = [
+  ['grossSales', 'netRevenue'],
+  ['ebitda', 'profitBeforeTax'],
+] as const;
 
 /** The strip shares the screen with the keyboard, so it grows less than other text. */
 const LARGEST_SCALE = 1.3;
@@ -33,12 +37,16 @@ function Figure({ total, currency }: { total: keyof Totals; currency: string }):
 function Strip({ currency }: { currency: string }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1 rounded-xl bg-quiet px-3 py-2">
-      {TOTALS.map((total) => (
-        <View key={total} accessible testID={`total ${TOTAL_LABELS[total]}`} className="grow">
-          <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE} className="text-ink">
-            {TOTAL_LABELS[total]}
-          </Text>
-          <Figure total={total} currency={currency} />
+      {TOTALS.map((pair) => (
+        <View key={pair[0]} className="max-w-full grow flex-row flex-wrap gap-x-2">
+          {pair.map((total) => (
+            <View key={total} accessible testID={`total ${TOTAL_LABELS[total]}`} className="grow">
+              <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE} className="text-ink">
+                {TOTAL_LABELS[total]}
+              </Text>
+              <Figure total={total} currency={currency} />
+            </View>
+          ))}
         </View>
       ))}
     </View>

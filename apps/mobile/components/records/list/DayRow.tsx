@@ -23,13 +23,15 @@ interface DayRowProps {
   status: DayStatus;
   sales: Money | null;
   caption: string;
+  isToday: boolean;
   onOpen: (date: Day) => void;
 }
 
-function MissingRow({ date, isTyped, onOpen }: Pick<DayRowProps, 'date' | 'onOpen'> & { isTyped: boolean }): ReactNode {
+function MissingRow({ date, isToday, isTyped, onOpen }: DayRowProps & { isTyped: boolean }): ReactNode {
   const canFill = useCan('editDrafts');
   const day = dayLabel(date, 'weekday');
-  const state = isTyped ? NOT_SAVED : STATUSES.missing.label;
+  const absence = isToday ? 'Not entered yet' : STATUSES.missing.label;
+  const state = isTyped ? NOT_SAVED : absence;
   const content = (
     <>
       <Text variant="label" className="flex-1 text-muted">
@@ -50,10 +52,11 @@ function MissingRow({ date, isTyped, onOpen }: Pick<DayRowProps, 'date' | 'onOpe
 }
 
 /** Its props are plain values, so a change to one day redraws one row. */
-export const DayRow = memo(function DayRow({ date, status, sales, caption, onOpen }: DayRowProps): ReactNode {
+export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
+  const { date, status, sales, caption, onOpen } = props;
   const { id, currency } = useActiveCompany();
   const isTyped = useTypedStart(id, date) !== undefined;
-  if (status === 'missing') return <MissingRow date={date} isTyped={isTyped} onOpen={onOpen} />;
+  if (status === 'missing') return <MissingRow {...props} isTyped={isTyped} />;
 
   const day = dayLabel(date, 'weekday');
   const spoken = [day, STATUSES[status].label, sales !== null && formatMoney(sales, currency), isTyped && NOT_SAVED];

@@ -24,29 +24,34 @@ import { StatusFilter, type Filter } from './StatusFilter';
 const FIRST_ROWS = 6;
 const NO_DAYS: DayState[] = [];
 
+interface RowsProps {
+  days: DayState[];
+  today: Day;
+  onOpen: (date: Day) => void;
+}
+
 /** Keyed by place, so that another month refills the rows in place of building new ones. */
-function rowOf(day: DayState, place: number, onOpen: (date: Day) => void): ReactNode {
-  return (
+function Rows({ days, today, onOpen }: RowsProps): ReactNode {
+  return days.map((day, place) => (
     <DayRow
       key={place}
       date={day.date}
       status={statusOf(day)}
       sales={salesOnRow(day)}
       caption={captionOnRow(day)}
+      isToday={day.date === today}
       onOpen={onOpen}
     />
-  );
+  ));
 }
 
 /** Draws the first screenful at once, and the rest when there is time. */
-function DayRows({ days, onOpen }: { days: DayState[]; onOpen: (date: Day) => void }): ReactNode {
+function DayRows({ days, today, onOpen }: RowsProps): ReactNode {
   const later = useDeferredValue(days, NO_DAYS);
-  const first = useMemo(() => days.slice(0, FIRST_ROWS).map((day, place) => rowOf(day, place, onOpen)), [days, onOpen]);
-  const rest = useMemo(() => later.slice(FIRST_ROWS).map((day, place) => rowOf(day, place, onOpen)), [later, onOpen]);
   return (
     <>
-      {first}
-      {rest}
+      <Rows days={days.slice(0, FIRST_ROWS)} today={today} onOpen={onOpen} />
+      <Rows days={later.slice(FIRST_ROWS)} today={today} onOpen={onOpen} />
     </>
   );
 }
@@ -88,7 +93,7 @@ export function MonthList({ month, today, asCalendar, onOpen }: MonthListProps):
       {!asCalendar && statuses.size > 0 && (
         <>
           <StatusFilter statuses={statuses} value={filter} onChange={setFilter} />
-          <DayRows days={rows} onOpen={onOpen} />
+          <DayRows days={rows} today={today} onOpen={onOpen} />
           {rows.length === 0 && (
             <StateMessage
               icon="filter-list"

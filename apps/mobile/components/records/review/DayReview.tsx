@@ -1,7 +1,5 @@
 import type { Day } from '@insights/domain/calendar';
 import { dayLabel } from '@insights/domain/date-labels';
-import { withCurrentNames } from '@insights/domain/day-lines';
-import { sameFigures } from '@insights/domain/figures';
 import { sendBackSchema, type DailyRecord } from '@insights/domain/schemas/records';
 import { counted, listed } from '@insights/domain/wording';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +14,7 @@ import { closeFailureOf, useDayDecisions } from '@/hooks/records/useDayDecisions
 import { useReviewQueue } from '@/hooks/records/useRecords';
 import { useUsual } from '@/hooks/records/useUsual';
 import { buzz } from '@/lib/device/haptics';
+import { sameCopy } from '@/lib/records/day-form';
 import { toast } from '@/lib/toast';
 import { ChangedFiguresDialog } from '../ChangedFiguresDialog';
 import { DayStatement } from '../day/DayStatement';
@@ -49,7 +48,7 @@ export function DayReview({ record, connectionNotice, onEdit, onDecided }: DayRe
   const [problem, setProblem] = useState<string>();
   const day = dayLabel(record.date, 'short');
   // Whether a refresh or a refused close brought the change, the owner sees the difference before going on.
-  const changed = !sameFigures(withCurrentNames(seen, company), withCurrentNames(record, company));
+  const changed = !sameCopy(seen, record, company);
 
   function decided(outcome: string): void {
     buzz('success');
