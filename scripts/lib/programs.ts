@@ -1,9 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { build, type BuildOptions } from 'esbuild';
+import { build, type BuildOptions, type Plugin } from 'esbuild';
 import { ROOT } from './commands.mjs';
 
 const SERVER_SOURCE = path.join(ROOT, 'apps/server/src');
+
+/** Zod's messages in other languages are a third of it, and each start would read them. English is imported apart. */
+const withoutZodLocales: Plugin = {
+  name: 'without-zod-locales',
+  setup: ({ onLoad }) => onLoad({ filter: /zod[\\/]v4[\\/]locales[\\/]index\.js$/ }, () => ({ contents: 'export {}' })),
+};
 
 const SHARED: BuildOptions = {
   bundle: true,
@@ -14,9 +20,10 @@ const SHARED: BuildOptions = {
   minifySyntax: true,
   lineLimit: 200,
   logLevel: 'warning',
+  plugins: [withoutZodLocales],
 };
 
-/** A worker thread needs a file of its own: each `NAME.worker.ts` becomes `dist/NAME.worker.js`. */
+/** A worker needs a file of its own: each `NAME.worker.ts` becomes `dist/NAME.worker.js`. */
 function workerEntries(): Record<string, string> {
   const files = fs.readdirSync(SERVER_SOURCE, { recursive: true, encoding: 'utf8' });
   const workers = files.filter((file) => file.endsWith('.worker.ts'));
@@ -24,11 +31,15 @@ function workerEntries(): Record<string, string> {
 }
 
 export async function buildServer(outdir: string): Promise<void> {
+  fs.rmSync(path.join(outdir, 'parts'), { recursive: true, force: true });
   await build({
     ...SHARED,
     outdir,
     entryPoints: { insights: path.join(SERVER_SOURCE, 'main.ts'), ...workerEntries() },
     format: 'esm',
+    // What is imported on demand, such as one file format's libraries, is then read on demand too.
+    splitting: true,
+    chunkNames: 'parts/[name]-[hash]',
     external: ['better-sqlite3'],
     // The CommonJS packages in the bundle require Node's own modules.
     banner: {

@@ -72,8 +72,6 @@ interface NewDraft {
 
 export function newDraftRow({ authorId, ...draft }: NewDraft, figures: StoredFigures): RecordRow {
   return {
-    ...draft,
-    ...figures,
     status: 'draft',
     figuresVersion: draft.version,
     everClosed: 0,
@@ -85,6 +83,9 @@ export function newDraftRow({ authorId, ...draft }: NewDraft, figures: StoredFig
     closedAt: null,
     closedBy: null,
     reopenReason: null,
+    // Last, since an object that starts with a spread is many times slower to add to.
+    ...draft,
+    ...figures,
   };
 }
 

@@ -7,7 +7,7 @@ import type { FileJob, FileJobOutcome, FileJobs } from './files.worker';
 import { tooLarge } from './limits';
 
 const MOST_IN_LINE = 12;
-const HEAP_LIMITS = ['--max-old-space-size=256', '--max-semi-space-size=4'];
+const HEAP_FLAGS = ['--max-old-space-size=256', '--max-semi-space-size=4', '--expose-gc'];
 
 const THIS_FILE = fileURLToPath(import.meta.url);
 const WORKER_FILE = path.join(path.dirname(THIS_FILE), `files.worker${path.extname(THIS_FILE)}`);
@@ -23,7 +23,7 @@ function runInOwnProcess(job: FileJob): Promise<unknown> {
   return new Promise((resolve, reject) => {
     const worker = fork(WORKER_FILE, {
       cwd: path.dirname(WORKER_FILE),
-      execArgv: [...LOADER, ...HEAP_LIMITS],
+      execArgv: [...LOADER, ...HEAP_FLAGS],
       serialization: 'advanced',
       stdio: 'ignore',
       timeout: MINUTE_MS,

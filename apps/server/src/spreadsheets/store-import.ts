@@ -78,7 +78,7 @@ async function insertDays(
     const version = (lastVersions.get(date) ?? 0) + 1;
     const draft = { companyId: company.id, date, version, authorId: actor.id, updatedAt: now };
     const row = newDraftRow(draft, toStoredFigures(figures, categories));
-    return status === 'closed' && !markedDraft ? { ...row, ...closed } : row;
+    return status === 'closed' && !markedDraft ? Object.assign(row, closed) : row;
   }
 
   for (const batch of inBatches(days)) {

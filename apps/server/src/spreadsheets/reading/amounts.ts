@@ -46,7 +46,7 @@ export function readAmount(cell: Cell, mark: DecimalMark): CellAmount {
   const amount = Math.abs(roundToMoney(written));
   if (written.negative && amount > 0) return { problem: AMOUNT_PROBLEMS.negative };
   if (amount > MAX_AMOUNT) return { problem: AMOUNT_PROBLEMS.tooLarge };
-  return { amount, rounded: /[1-9]/.test(written.fraction.slice(2)) };
+  return { amount, rounded: written.fraction.length > 2 && /[1-9]/.test(written.fraction.slice(2)) };
 }
 
 export function markEvidence(cell: Cell): MarkEvidence | null {

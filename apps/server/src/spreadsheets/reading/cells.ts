@@ -14,11 +14,11 @@ export function cellAt(row: Row | undefined, index: number): Cell {
   return row?.[index] ?? '';
 }
 
-/** Converts what a parser gave, a row at a time and in place, so that a large file is not held twice. */
+/** Converts what a parser gave, in place, so that a large file is not held twice. */
 export function tidyCells<Raw>(rows: Raw[][], tidy: (cell: Raw) => Cell): Row[] {
-  const tidied = rows as unknown[] as Row[];
-  rows.forEach((row, index) => (tidied[index] = row.map(tidy)));
-  return tidied;
+  for (const row of rows as unknown[][])
+    for (let index = 0; index < row.length; index++) row[index] = tidy(row[index] as Raw);
+  return rows as unknown[] as Row[];
 }
 
 export function isBlankRow(row: Row): boolean {

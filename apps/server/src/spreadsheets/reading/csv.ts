@@ -52,8 +52,9 @@ function separatorOf(bytes: Buffer): string {
     const rows = sample instanceof CsvError ? [] : sample.filter((row) => row.length > 1);
     return [rows.filter((row) => row.some(isSpeltDate)).length, rows.length];
   };
-  const separator = best(SEPARATORS, fit) ?? ',';
-  return fit(separator).some(Boolean) ? separator : ',';
+  const tried = SEPARATORS.map((separator) => ({ separator, score: fit(separator) }));
+  const fitting = tried.filter(({ score }) => score.some(Boolean));
+  return best(fitting, ({ score }) => score)?.separator ?? ',';
 }
 
 export function readCsv(file: Buffer): Sheet {

@@ -39,6 +39,11 @@ interface DaySums {
   markedDraft: boolean;
 }
 
+interface FigureAmount {
+  figure: Figure;
+  amount: Money;
+}
+
 const ORDER_WORDS: Record<DateOrder, string> = { dmy: 'day', mdy: 'month' };
 
 function dayOf(entry: Entry, { layout, dateOrder, today, findings }: RowRules): Day | undefined {
@@ -62,8 +67,8 @@ function figureOf(entry: Entry, column: Column, { layout, labels, findings }: Ro
   return undefined;
 }
 
-function amountsOf(entry: Entry, rules: RowRules): [Figure, Money][] {
-  const amounts: [Figure, Money][] = [];
+function amountsOf(entry: Entry, rules: RowRules): FigureAmount[] {
+  const amounts: FigureAmount[] = [];
   for (const column of rules.layout.amounts) {
     const cell = cellOf(entry, column);
     const figure = cell !== '' && figureOf(entry, column, rules);
@@ -75,13 +80,13 @@ function amountsOf(entry: Entry, rules: RowRules): [Figure, Money][] {
     }
     if (read.rounded)
       rules.findings.ask('round', entry.number, `Amounts such as ${quoted(cell)} have more than two decimals.`);
-    amounts.push([figure, read.amount]);
+    amounts.push({ figure, amount: read.amount });
   }
   return amounts;
 }
 
-function addAmounts(day: DaySums, amounts: [Figure, Money][], row: number, findings: Findings): void {
-  for (const [figure, amount] of amounts) {
+function addAmounts(day: DaySums, amounts: FigureAmount[], row: number, findings: Findings): void {
+  for (const { figure, amount } of amounts) {
     const total = (day.amounts.get(figure) ?? 0) + amount;
     if (total <= MAX_AMOUNT) day.amounts.set(figure, total);
     else findings.problem(row, `${figureLabel(figure)} adds up to too much for one day. ${AMOUNT_PROBLEMS.tooLarge}`);
@@ -104,13 +109,12 @@ function addStatus(day: DaySums, entry: Entry, { layout, findings }: RowRules): 
 }
 
 function toImportedDay([date, { amounts, note, markedDraft }]: [Day, DaySums]): ImportedDay {
-  const sales = [...amounts].flatMap(([figure, amount]) =>
-    isSalesMeaning(figure) ? [[categoryOf(figure), amount]] : [],
-  );
+  const sales: [string, Money][] = [];
+  amounts.forEach((amount, figure) => isSalesMeaning(figure) && sales.push([categoryOf(figure), amount]));
   const figures = {
     salesByCategory: Object.fromEntries(sales),
-    ...mapAmounts((field) => amounts.get(field) ?? 0),
     note,
+    ...mapAmounts((field) => amounts.get(field) ?? 0),
   };
   return { date, figures, markedDraft };
 }

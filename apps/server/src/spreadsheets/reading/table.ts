@@ -55,8 +55,10 @@ export function findTable(rows: Row[], match: HeadingMatcher): Table {
   if (rows.some((row) => row.length > MAX_COLUMNS)) throw tooLarge(`The file has more than ${MAX_COLUMNS} columns.`);
   const isKnown = (cell: Cell): boolean => knowsHeading(match, cell);
   const at = findHeadings(rows, isKnown);
-  const filled = rows.map((cells, index) => ({ number: index + 1, cells })).filter(({ cells }) => !isBlankRow(cells));
-  const body = filled.filter(({ number }) => number > at + 1);
+  const [above, body]: [NumberedRow[], NumberedRow[]] = [[], []];
+  rows.forEach((cells, index) => {
+    if (index !== at && !isBlankRow(cells)) (index < at ? above : body).push({ number: index + 1, cells });
+  });
   if (body.length > MAX_ROWS) throw tooManyRows();
 
   const sample = body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
@@ -66,7 +68,7 @@ export function findTable(rows: Row[], match: HeadingMatcher): Table {
     cellAt(rows[at], index) || ([cellAt(rows[at - 1], index)].find(isKnown) ?? '');
   const endsInSeparator = sample.every((row) => row.length > width && isBlankRow(row.slice(width)));
   return {
-    above: filled.filter(({ number }) => number <= at),
+    above,
     headingRow: Math.max(1, at + 1),
     headings: Array.from({ length: width }, (_, index) => String(headingAt(index))),
     body,

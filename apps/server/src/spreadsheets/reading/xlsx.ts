@@ -3,7 +3,7 @@ import readExcelFile from 'read-excel-file/node';
 import { fromBufferPromise } from 'yauzl';
 import { ApiError } from '../../errors';
 import { MAX_CELLS, MAX_UNPACKED_BYTES, tooLarge, unreadable } from '../limits';
-import { tidyCells, type Cell, type Sheet } from './cells';
+import { remembering, tidyCells, type Cell, type Sheet } from './cells';
 
 const XML_PART = /\.xml(\.rels)?$/;
 const FILLED_CELL = /<(?:\w+:)?c (?:[^<>]* )?r="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
@@ -13,15 +13,13 @@ const UNCALCULATED_CELL =
 
 /** The size of the rectangle that holds a sheet's values. */
 function areaOf(xml: string): number {
-  let [rows, columns] = [0, 0];
-  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
-    rows = Math.max(rows, Number(row));
-    columns = Math.max(
-      columns,
-      [...letters].reduce((count, letter) => count * 26 + letter.charCodeAt(0) - 64, 0),
-    );
+  let [rows, last] = [0, ''];
+  for (const cell of xml.matchAll(FILLED_CELL)) {
+    const letters = cell[1] ?? '';
+    rows = Math.max(rows, Number(cell[2]));
+    if (letters.length > last.length || (letters.length === last.length && letters > last)) last = letters;
   }
-  return rows * columns;
+  return rows * [...last].reduce((count, letter) => count * 26 + letter.charCodeAt(0) - 64, 0);
 }
 
 /** The reader would pass #DIV/0! and a formula that has no result on as blanks, and so as zeros. */
@@ -41,7 +39,9 @@ async function repack(file: Buffer): Promise<Buffer> {
     if (!XML_PART.test(entry.fileName)) continue;
     bytes += entry.uncompressedSize;
     if (bytes > MAX_UNPACKED_BYTES) throw tooLarge('The workbook unpacks to more than 50 MB.');
-    const part = Buffer.concat(await (await archive.openReadStreamPromise(entry)).toArray());
+    const part = Buffer.alloc(entry.uncompressedSize);
+    let filled = 0;
+    for await (const chunk of await archive.openReadStreamPromise(entry)) filled += chunk.copy(part, filled);
     // Latin-1 gives every byte back as it was.
     const xml = part.toString('latin1');
     cells += areaOf(xml);
@@ -53,16 +53,20 @@ async function repack(file: Buffer): Promise<Buffer> {
   return Buffer.from(packed.buffer, packed.byteOffset, packed.length);
 }
 
+// Workbooks have no time zone; the reader gives their wall-clock time as UTC.
+const dayAt = remembering((instant) => new Date(instant).toJSON()?.slice(0, 10) ?? '#####');
+
 function toCell(value: unknown): Cell {
   if (typeof value === 'number') return value;
-  // Workbooks have no time zone; the reader gives their wall-clock time as UTC.
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#####';
+  if (value instanceof Date) return dayAt(value.getTime());
   return String(value ?? '');
 }
 
 export async function readXlsx(file: Buffer): Promise<Sheet[]> {
   try {
     const sheets = await readExcelFile(await repack(file));
+    // Several copies of the whole workbook are left behind by now, which reading the rows would pile on.
+    globalThis.gc?.();
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: tidyCells(data, toCell) }));
   } catch (error) {
     if (error instanceof ApiError) throw error;
