@@ -66,8 +66,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: `JSXOpeningElement:matches([name.name='Text'], :has(> JSXAttribute[name.name='className']))
-            > JSXAttribute[name.name='style'] > JSXExpressionContainer > ArrayExpression`.replace(/\s+/g, ' '),
+          selector: "JSXOpeningElement:has([name.name='className']) > [name.name='style'] > * > ArrayExpression",
           message:
             'NativeWind adds the classes to this array, which the compiler keeps, so old ones stay. Use an object.',
         },

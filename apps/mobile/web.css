@@ -9,3 +9,14 @@ button :not(.absolute, .relative) {
   position: static;
   z-index: auto;
 }
+
+/* Text, as React Native sets it. */
+:where(span) {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  line-height: normal;
+  overflow-wrap: break-word;
+  text-align: start;
+}
+:where(:not(span) > span) {
+  white-space: pre-wrap;
+}

@@ -1,7 +1,8 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { classes } from './classes';
+import { Text as NativeText } from './primitives';
 
 const textStyles = cva('text-ink', {
   variants: {
@@ -19,7 +20,18 @@ const textStyles = cva('text-ink', {
   defaultVariants: { variant: 'body' },
 });
 
-export type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
+export interface TextProps extends VariantProps<typeof textStyles> {
+  role?: 'heading' | 'alert' | 'status';
+  'aria-live'?: 'polite';
+  numberOfLines?: 1 | 2;
+  selectable?: boolean;
+  allowFontScaling?: boolean;
+  maxFontSizeMultiplier?: number;
+  className?: string;
+  style?: TextStyle;
+  testID?: string;
+  children?: ReactNode;
+}
 
 export function Text({ variant, className, ...props }: TextProps): ReactNode {
   return <NativeText maxFontSizeMultiplier={2} className={classes(textStyles({ variant }), className)} {...props} />;

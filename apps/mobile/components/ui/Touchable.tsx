@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { classes } from './classes';
-import { Pressable } from './pressable';
+import { Pressable } from './primitives';
 
 export interface TouchableProps {
   /** What a screen reader says. */

@@ -1,0 +1,1 @@
+export { Pressable, Text } from 'react-native';
