@@ -12,7 +12,7 @@ function Separator(): ReactNode {
  * the list loses its place and draws every row from the first.
  */
 export const LIST_SPACING = {
-  contentContainerClassName: 'grow p-4',
+  contentContainerStyle: { flexGrow: 1, padding: 16 },
   ItemSeparatorComponent: Separator,
   ListHeaderComponentStyle: { marginBottom: GAP },
   ListFooterComponentStyle: { marginTop: GAP },
