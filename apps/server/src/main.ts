@@ -5,7 +5,6 @@ import { Command } from 'commander';
 import { backUp } from './backup/back-up';
 import { embeddedDatabaseOf } from './backup/copy';
 import { restore } from './backup/restore';
-import { serveDemo } from './demo/serve-demo';
 import { SetupError } from './errors';
 import { serve } from './serve';
 import { readSettings } from './settings';
@@ -18,10 +17,8 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .option('--print-codes', 'with neither mail nor texts set up, print messages on this terminal', false)
-  .option('--demo', 'serve sample companies from a separate data folder, and send nothing', false)
-  .action(async ({ printCodes, demo }: { printCodes: boolean; demo: boolean }) => {
-    const settings = readSettings(process.env);
-    await (demo ? serveDemo(settings, webRoot) : serve(settings, { printCodes, webRoot }));
+  .action(async ({ printCodes }: { printCodes: boolean }) => {
+    await serve(readSettings(process.env), { printCodes, webRoot });
   });
 
 program

@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { sampleFigures } from '../src/demo/figures';
-import { SAMPLE_COMPANIES } from '../src/demo/samples';
-import { seedDemo } from '../src/demo/seed';
-import { scratchFolder, serveProgram } from './support/program';
+import { sampleFigures } from '../demo/figures';
+import { SAMPLE_COMPANIES } from '../demo/samples';
+import { seedDemo } from '../demo/seed';
+import { DEMO, scratchFolder, serveProgram } from './support/program';
 import { startGateway, startMailServer } from './support/receivers';
 import { addCompany, itemsOf, rolesOf, startServer } from './support/scenario';
 
@@ -53,7 +53,7 @@ test('the demo keeps to its own folder, sends nothing, and keeps what is entered
     SMS_GATEWAY_URL: gateway.url,
     PUSH_GATEWAY_URL: gateway.url,
   };
-  const first = await serveProgram(settings, { args: ['--demo'] });
+  const first = await serveProgram(settings, { entry: DEMO });
   const owner = await first.signIn('owner@example.com');
   await first.signIn('+12025550123');
   await addCompany(owner);
@@ -61,7 +61,7 @@ test('the demo keeps to its own folder, sends nothing, and keeps what is entered
   expect(first.output).toMatch(/Data Entry +clerk@example.com/);
   await first.kill();
 
-  const second = await serveProgram(settings, { args: ['--demo'] });
+  const second = await serveProgram(settings, { entry: DEMO });
   expect(await itemsOf(second.client(owner.token), '/companies')).toHaveLength(4);
   expect([...inbox.mails, ...gateway.taken]).toEqual([]);
   expect(readdirSync(settings.DATA_DIR)).toEqual(['demo']);

@@ -35,9 +35,12 @@ export const settingsFor = (database: DatabaseLocation): Environment =>
 export const eventually = <Found>(probe: () => Found | Promise<Found>) =>
   vi.waitUntil(probe, { timeout: 45_000, interval: 2 });
 
+const INSIGHTS = [path.join(buildDir, 'insights.js')];
+export const DEMO = ['--import', 'tsx', path.join(ROOT, 'apps/server/demo/main.ts')];
+
 /** The built `insights`, with these settings and no others. `launcher` is a command that goes on to run it. */
-export function launch(args: string[], settings: Environment, launcher: string[] = []) {
-  const [command, ...rest] = [...launcher, process.execPath, '--import', PRELOAD, path.join(buildDir, 'insights.js')];
+export function launch(args: string[], settings: Environment, launcher: string[] = [], entry = INSIGHTS) {
+  const [command, ...rest] = [...launcher, process.execPath, '--import', PRELOAD, ...entry];
   const child = spawn(command, [...rest, ...args], { env: { PORT: '0', RATE_LIMIT_PER_MINUTE: '0', ...settings } });
   const ended = once(child, 'close');
   const program = {
@@ -73,9 +76,9 @@ export async function codeSentBy(ask: () => Promise<unknown>, inbox: () => strin
 /** `insights serve` on a free port. Unless mail or texts are set, codes are read from its terminal. */
 export async function serveProgram(
   settings: Environment,
-  { args = ['--print-codes'], launcher = [] as string[] } = {},
+  { args = ['--print-codes'], launcher = [] as string[], entry = INSIGHTS } = {},
 ) {
-  const program = launch(['serve', ...args], settings, launcher);
+  const program = launch(['serve', ...args], settings, launcher, entry);
   const url = await eventually(async () => {
     const address = /running at (\S+)\n/.exec(program.output)?.[1];
     if (!address && !program.running) throw new Error(`Ended by ${await program.exited} at start: ${program.output}`);
