@@ -19,6 +19,7 @@ import { listRecords } from '../records/queries';
 import { toRecord } from '../records/rows';
 import type { Services } from '../services';
 import { fileJobRunner, type RunFileJob } from './file-jobs';
+import { FileProcesses } from './file-processes';
 import type { FileReading, ImportingCompany } from './reading/read-file';
 import { previewImport, storeImport } from './store-import';
 
@@ -75,7 +76,9 @@ function importRoute(app: Api, services: Services, run: RunFileJob): void {
 }
 
 export function spreadsheetRoutes(app: Api, services: Services): void {
-  const run = fileJobRunner();
+  const processes = new FileProcesses();
+  const run = fileJobRunner(processes);
+  app.addHook('onClose', async () => processes.close());
   // A scope of its own, so that no other route takes a body of any type.
   void app.register(async (scope: Api) => importRoute(scope, services, run));
 

@@ -50,7 +50,8 @@ export function best<Item>(items: readonly Item[], scoreOf: (item: Item) => numb
 export function remembering<Result>(read: (cell: Cell) => Result): (cell: Cell) => Result {
   const known = new Map<Cell, Result>();
   return (cell) => {
-    if (!known.has(cell)) known.set(cell, read(cell));
-    return known.get(cell) as Result;
+    let result = known.get(cell);
+    if (result === undefined) known.set(cell, (result = read(cell)));
+    return result;
   };
 }

@@ -39,10 +39,11 @@ export function understandLabels(
   const keyOf = remembering((cell: Cell) => categoryKey(excerpt(cell)));
   const chosen = new Map(choices?.map(({ label, meaning }) => [keyOf(label), meaning]));
   const labels = new Map<string, Label>();
+  const labelOf = remembering((cell) => labels.get(keyOf(cell)));
 
   for (const entry of column ? entries : []) {
     const cell = cellOf(entry, column);
-    const known = labels.get(keyOf(cell));
+    const known = labelOf(cell);
     if (known) known.rows++;
     if (known || cell === '') continue;
     if (labels.size === MOST_LABELS) {
@@ -53,5 +54,5 @@ export function understandLabels(
     labels.set(keyOf(cell), { label: excerpt(cell), rows: 1, meaning });
     if (!meaning) findings.problem(entry.number, `Choose which category or field ${quoted(cell)} belongs to.`);
   }
-  return { all: [...labels.values()], of: (entry) => labels.get(keyOf(cellOf(entry, column))) };
+  return { all: [...labels.values()], of: (entry) => labelOf(cellOf(entry, column)) };
 }

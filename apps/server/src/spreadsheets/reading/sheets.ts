@@ -1,5 +1,7 @@
 import { unreadable } from '../limits';
 import type { Sheet } from './cells';
+import { readCsv } from './csv';
+import { readXlsx } from './xlsx';
 
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
@@ -10,6 +12,6 @@ export async function readSheets(file: Buffer): Promise<Sheet[]> {
   if (signature === '') throw unreadable('The file is empty.');
   if (signature === OLD_OFFICE_SIGNATURE)
     throw unreadable('This is an old Excel file (xls), or has a password. Save it as xlsx without one, or as CSV.');
-  if (signature === ZIP_SIGNATURE) return (await import('./xlsx')).readXlsx(file);
-  return [(await import('./csv')).readCsv(file)];
+  if (signature === ZIP_SIGNATURE) return readXlsx(file);
+  return [readCsv(file)];
 }

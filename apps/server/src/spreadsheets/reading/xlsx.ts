@@ -65,8 +65,6 @@ function toCell(value: unknown): Cell {
 export async function readXlsx(file: Buffer): Promise<Sheet[]> {
   try {
     const sheets = await readExcelFile(await repack(file));
-    // Several copies of the whole workbook are left behind by now, which reading the rows would pile on.
-    globalThis.gc?.();
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: tidyCells(data, toCell) }));
   } catch (error) {
     if (error instanceof ApiError) throw error;
