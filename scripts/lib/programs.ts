@@ -1,15 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { build, type BuildOptions, type Plugin } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { ROOT } from './commands.mjs';
 
 const SERVER_SOURCE = path.join(ROOT, 'apps/server/src');
-
-/** Zod's messages in other languages are a third of it, and each start would read them. English is imported apart. */
-const withoutZodLocales: Plugin = {
-  name: 'without-zod-locales',
-  setup: ({ onLoad }) => onLoad({ filter: /zod[\\/]v4[\\/]locales[\\/]index\.js$/ }, () => ({ contents: 'export {}' })),
-};
 
 const SHARED: BuildOptions = {
   bundle: true,
@@ -20,7 +14,6 @@ const SHARED: BuildOptions = {
   minifySyntax: true,
   lineLimit: 200,
   logLevel: 'warning',
-  plugins: [withoutZodLocales],
 };
 
 /** A worker needs a file of its own: each `NAME.worker.ts` becomes `dist/NAME.worker.js`. */

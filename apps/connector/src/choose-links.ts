@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { Problem, quoted } from './problem';
 import { DEFAULT_TALLY, linkSchema, readLinks, sourceSchema, type Link, type Source } from './settings';
 

@@ -1,6 +1,6 @@
 import { errorSchema } from '@insights/domain/schemas/common';
 import { newSnapshotSchema, snapshotSchema, type NewSnapshot, type Snapshot } from '@insights/domain/schemas/snapshots';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Problem, quoted } from './problem';
 import type { Target } from './settings';
 

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { idSchema } from '@insights/domain/schemas/common';
 import envPaths from 'env-paths';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DESTINATIONS } from './mapping';
 import { messageOf, Problem } from './problem';
 

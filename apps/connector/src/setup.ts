@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { findCompany } from './books';
 import { Problem, quoted } from './problem';
 import { listOpenCompanies } from './reading';

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeProviders } from '@/components/ui/ThemeProviders';
 import { useServerWatch } from '@/hooks/useServerWatch';

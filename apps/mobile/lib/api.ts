@@ -1,6 +1,6 @@
 import { errorSchema } from '@insights/domain/schemas/common';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { SERVER_URL } from '@/constants/config';
 import { ApiError, NO_CONNECTION, type ErrorDetail } from './api-error';
 

@@ -1,5 +1,5 @@
 import { getIn, setIn, type FormikErrors, type FormikProps } from 'formik';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { ApiError, problemOf } from './api-error';
 
 /** A form's `validate`, from the schema that the server checks too. Each field gets its first problem. */

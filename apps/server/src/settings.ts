@@ -1,6 +1,6 @@
 import path from 'node:path';
 import envPaths from 'env-paths';
-import { z } from 'zod';
+import * as z from 'zod';
 import { SetupError } from './errors';
 
 function wholeNumber(most: number): z.ZodType<number, string> {

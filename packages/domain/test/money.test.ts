@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { average, exact, InexactTotalError, MAX_TOTAL, sum, toDecimal } from '../src/money';
 import { abbreviateMoney, currencySign, formatMoney } from '../src/money-format';
 import { amountSchema, totalSchema } from '../src/schemas/common';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Field, type FieldProps } from '@/components/ui/Field';

@@ -1,6 +1,6 @@
 import { contactSchema } from '@insights/domain/schemas/contact';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useForm } from '@/hooks/useForm';

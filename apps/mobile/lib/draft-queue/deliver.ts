@@ -1,6 +1,6 @@
 import { figuresOf } from '@insights/domain/figures';
 import { appliedRecordSchema, saveSchema, type DailyRecord } from '@insights/domain/schemas/records';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Request } from '../api';
 import { ApiError } from '../api-error';
 import { recordPath, serverCopyIn } from '../records/record-api';

@@ -1,5 +1,5 @@
 import { mapAmounts } from '@insights/domain/figures';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // What a phone keeps of unsent work. Every later release must open it, so none of it leans on the API's schemas.
 

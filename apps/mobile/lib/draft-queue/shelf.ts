@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /** The part of AsyncStorage that unsent work needs. */
 export interface Disk {

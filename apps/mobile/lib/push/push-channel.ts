@@ -1,5 +1,5 @@
 import { notificationSchema, type PushToken } from '@insights/domain/schemas/notifications';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /** The `data` of a push. A reminder that the phone raised itself has no id. */
 export const subjectSchema = notificationSchema

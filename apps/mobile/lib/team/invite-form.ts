@@ -4,7 +4,7 @@ import { contactSchema } from '@insights/domain/schemas/contact';
 import { newInviteSchema, type Member, type NewInvite, type Team } from '@insights/domain/schemas/team';
 import { listed } from '@insights/domain/wording';
 import type { FormikErrors } from 'formik';
-import { z } from 'zod';
+import * as z from 'zod';
 import { contactsOf, isOwner } from './team-rows';
 
 export interface InviteValues {

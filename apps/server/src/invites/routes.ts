@@ -1,6 +1,6 @@
 import { idSchema } from '@insights/domain/schemas/common';
 import { inviteSchema, newInviteSchema } from '@insights/domain/schemas/team';
-import { z } from 'zod';
+import * as z from 'zod';
 import { inTransaction } from '../database/write';
 import { NO_CONTENT, type Api } from '../http/api';
 import type { Services } from '../services';

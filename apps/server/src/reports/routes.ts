@@ -7,7 +7,7 @@ import {
   trendQuerySchema,
   trendSchema,
 } from '@insights/domain/schemas/reports';
-import { z } from 'zod';
+import * as z from 'zod';
 import { invalid } from '../errors';
 import { COMPANY_PATH, companyParams as params, type Api } from '../http/api';
 import type { Services } from '../services';

@@ -2,7 +2,7 @@ import type { DayRange } from '@insights/domain/calendar';
 import { toDecimal, type Money } from '@insights/domain/money';
 import type { trendSchema } from '@insights/domain/schemas/reports';
 import { buildTrend, type Trend } from '@insights/domain/trend-series';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { CompanyFacts } from '../access/gate';
 import { categoriesOf } from '../companies/categories';
 import { prepared, type Arg } from '../database/prepared';

@@ -1,6 +1,6 @@
 import { idSchema, pageQuerySchema } from '@insights/domain/schemas/common';
 import { accessChangeSchema, accessLogSchema, roleChangeSchema, teamSchema } from '@insights/domain/schemas/team';
-import { z } from 'zod';
+import * as z from 'zod';
 import { writeToCompany } from '../access/company-write';
 import { inTransaction } from '../database/write';
 import { COMPANY_PATH, companyParams, NO_CONTENT, type Api } from '../http/api';

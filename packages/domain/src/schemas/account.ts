@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, lineSchema } from './common';
 
 export const userSchema = z.object({

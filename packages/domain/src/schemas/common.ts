@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { isDay, isMonth } from '../calendar';
 import { fromDecimal, hasTwoDecimalsAtMost, MAX_AMOUNT, MAX_TOTAL, toDecimal } from '../money';
 import { AMOUNT_PROBLEMS } from '../money-parse';

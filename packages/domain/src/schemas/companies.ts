@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { categoryKey, MAX_ACTIVE_CATEGORIES, MAX_CATEGORY_NAME } from '../categories';
 import { ROLES } from '../roles';
 import { isTimeZone } from '../time-zone';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { contactKind, normaliseContact, type ContactKind } from '../contact';
 
 function normalisedSchema(problem: string, kind?: ContactKind): z.ZodString {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { mapAmounts, MAX_NOTE } from '../figures';
 import { MAX_REASON } from '../record-rules';
 import {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { REPORT_KINDS } from '../monthly-report';
 import { TREND_SPANS } from '../trend-series';
 import { dayRangeSchema, daySchema, monthSchema, totalSchema } from './common';

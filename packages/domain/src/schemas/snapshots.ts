@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { daySchema, idSchema, instantSchema, totalSchema } from './common';
 
 export const newSnapshotSchema = z.object({

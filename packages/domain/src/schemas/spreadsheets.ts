@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { AMOUNT_FIELDS, type AmountField } from '../figures';
 import { daySchema, dayRangeSchema, monthSchema, totalSchema } from './common';
 import { categoryNameSchema } from './companies';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MEMBER_ROLES, ROLES } from '../roles';
 import { userSchema } from './account';
 import { idSchema, instantSchema, pageSchema } from './common';
