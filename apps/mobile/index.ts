@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Root } from '@/app/Root';
 import './global.css';
-import './web/web.css';
+import './web.css';
 
 registerRootComponent(Root);

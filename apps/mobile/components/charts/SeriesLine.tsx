@@ -2,7 +2,7 @@ import { isLoneDay } from '@insights/domain/trend-lines';
 import type { DailyAmounts } from '@insights/domain/trend-period';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
-import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
+import { Curve } from 'victory-native';
 import { useColours } from '@/hooks/useColours';
 import type { Frame } from './frame';
 import { markerPath, MARKERS, type Stroke } from './strokes';

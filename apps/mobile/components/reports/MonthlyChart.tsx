@@ -4,7 +4,7 @@ import { listed } from '@insights/domain/wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { G } from 'react-native-svg';
-import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { VictoryBar } from 'victory-native';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { frameOf, highestOf } from '@/components/charts/frame';
 import { BarKey } from '@/components/charts/StrokeKey';
