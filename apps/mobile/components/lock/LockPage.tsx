@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/components/ui/classes';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import type { Action } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { APP_NAME } from '@/constants/config';
+import { LockIcon } from './LockIcon';
 
 interface LockPageProps {
   icon?: IconName;
@@ -43,7 +44,7 @@ export function LockPage({
         </View>
         <View className="grow items-center justify-center gap-2 py-2">
           <View className="mb-3 h-20 w-20 items-center justify-center rounded-full border border-brand bg-lock-key [@media(max-height:660px)]:hidden">
-            <Icon name={icon} size={36} colour="lockAccent" />
+            <LockIcon name={icon} size={36} colour="lockAccent" />
           </View>
           <Text variant="figure" role="heading" className="text-center text-lock-ink">
             {title}

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { PIN_LENGTH } from '@/constants/config';
 import { useColours } from '@/hooks/useColours';
 import { useDigitKeys } from '@/hooks/lock/useDigitKeys';
 import { buzz } from '@/lib/device/haptics';
+import { LockIcon } from './LockIcon';
 
 const KEY = 'h-16 w-20 items-center justify-center rounded-2xl';
 const DIGIT_ROWS = [
@@ -72,14 +72,14 @@ export function PinPad({ onPin, onBiometrics }: PinPadProps): ReactNode {
       <View className="flex-row gap-3">
         {onBiometrics ? (
           <Touchable label="Unlock with face or fingerprint" onPress={onBiometrics} className={KEY}>
-            <Icon name="fingerprint" size={32} colour="lockAccent" />
+            <LockIcon name="fingerprint" size={32} colour="lockAccent" />
           </Touchable>
         ) : (
           <View className={KEY} />
         )}
         {digitKey('0')}
         <Touchable label="Erase a digit" onPress={erase} className={KEY}>
-          <Icon name="backspace" size={24} colour="lockMuted" />
+          <LockIcon name="backspace" size={24} colour="lockMuted" />
         </Touchable>
       </View>
     </View>
