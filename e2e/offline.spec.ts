@@ -181,3 +181,31 @@ test("one user's queue waits through another's session on the same phone", async
   await tab(page, 'Daily').click();
   await expect(dayRow(page, 'Sat, 9 May, Draft, ₹90')).toContainText('Shop Clerk');
 });
+
+test('a half-typed day is found from the dashboard, and stays readable after access has gone', async ({
+  owner,
+  company,
+  openApp,
+}) => {
+  const clerk = await company.addMember('entry');
+  const page = await openApp(clerk, { company, path: '/app/day/2026-03-14' });
+  const card = shown(page, 'unsent 2026-03-14');
+  await fillDay(page, { Retail: '1,250', 'Direct costs': '3,9', Note: 'Fair day' });
+  await button(page, 'Close').click();
+  await expect(text(page, '1 day begun and not saved')).toBeVisible();
+  await button(page, 'See typing').click();
+  await expect(card).toContainText(/Sample Traders.*Retail1,250Direct costs3,9Note: Fair day/);
+  await inspectScreen(page, 'unsent-typed');
+
+  await button(page, 'Open day').click();
+  await fillDay(page, { 'Direct costs': 390 });
+  await button(page, 'Close').click();
+  await expect(card).toContainText('Direct costs390');
+
+  await owner.ok('DELETE', `${company.path}/members/${clerk.user.id}`);
+  await restart(page);
+  await expect(card).toContainText(/no longer have.*Retail1,250/);
+  await button(page, 'Discard').click();
+  await button(page, 'Discard typing').click();
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import type { CompanyList } from '@insights/domain/schemas/companies';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CompanyCards } from '@/components/companies/CompanyCards';
+import { TypedNotice } from '@/components/records/TypedNotice';
 import { UnsentNotice } from '@/components/records/UnsentNotice';
 import { AccessNews } from '@/components/team/AccessNews';
 import { IconButton } from '@/components/ui/IconButton';
@@ -59,6 +60,7 @@ export function CompanyListScreen(): ReactNode {
       <ScrollBody onRefresh={companies.refetch}>
         <AccessNews />
         <UnsentNotice />
+        <TypedNotice />
         <QueryView query={companies}>
           {(list) => <Companies {...list} onRefresh={() => void companies.refetch()} />}
         </QueryView>

@@ -8,6 +8,7 @@ import { KpiGrid, KpiGridSkeleton } from '@/components/dashboard/KpiGrid';
 import { OpenDaysNotice } from '@/components/dashboard/OpenDaysNotice';
 import { SentBackNotice } from '@/components/dashboard/SentBackNotice';
 import { ReviewNotice } from '@/components/records/ReviewNotice';
+import { TypedNotice } from '@/components/records/TypedNotice';
 import { UnsentNotice } from '@/components/records/UnsentNotice';
 import { AccessNews } from '@/components/team/AccessNews';
 import { TrendCard } from '@/components/trends/TrendCard';
@@ -33,6 +34,7 @@ export function DashboardScreen(): ReactNode {
         <CompanySwitcher />
         <AccessNews />
         <UnsentNotice />
+        <TypedNotice />
         <ReviewNotice />
         {company.role === 'entry' && <SentBackNotice />}
         {!hasRecords && <FirstDayCard />}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { STATUSES } from '@/components/records/statuses';
+import { TypedCard } from '@/components/records/unsent/TypedCard';
 import { UnsentDay } from '@/components/records/unsent/UnsentDay';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -13,8 +14,9 @@ import { groupByDay } from '@/lib/draft-queue/day-state';
 import { isPending } from '@/lib/draft-queue/formats';
 
 export function UnsentScreen(): ReactNode {
-  const { queue, uploader } = useDrafts();
+  const { queue, uploader, typed } = useDrafts();
   const { actions, unreadable, loaded } = useStore(queue.state);
+  const { forms } = useStore(typed.state);
   const refused = [...groupByDay(actions.filter((action) => !isPending(action))).values()];
   const pending = [...groupByDay(actions.filter(isPending)).values()];
 
@@ -43,9 +45,9 @@ export function UnsentScreen(): ReactNode {
     <Screen title="Unsent" subtitle="On this phone only" leave="back">
       <FlatList
         tabIndex={0}
-        data={[...refused, ...pending]}
-        keyExtractor={([first]) => first.id}
-        renderItem={({ item }) => <UnsentDay actions={item} />}
+        data={[...refused, ...pending, ...forms.values()]}
+        keyExtractor={(item) => (Array.isArray(item) ? item[0].id : item.id)}
+        renderItem={({ item }) => (Array.isArray(item) ? <UnsentDay actions={item} /> : <TypedCard {...item} />)}
         initialNumToRender={3}
         windowSize={3}
         ListHeaderComponent={pending.length > 0 || unreadable > 0 ? header : null}

@@ -11,3 +11,6 @@ export const STATUSES: Record<DayStatus, { label: string; tone: Tone; icon: Icon
   pending: { label: 'Pending', tone: 'warning', icon: 'schedule' },
   notApplied: { label: 'Not applied', tone: 'bad', icon: 'error-outline' },
 };
+
+/** A day of any status can also have this. */
+export const NOT_SAVED = { label: 'Typed, not saved', tone: 'warning', icon: 'edit' } as const;

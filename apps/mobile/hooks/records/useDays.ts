@@ -29,7 +29,7 @@ export function useDay(companyId: string, date: Day): { query: RecordsQuery; day
 
 /** The copy that a half-typed form of this day was begun on, if there is such a form. */
 export function useTypedStart(companyId: string, date: Day): DayCopy | undefined {
-  return useStore(useDrafts().typed.state, ({ starts }) => starts[dayKey(companyId, date)]);
+  return useStore(useDrafts().typed.state, ({ forms }) => forms.get(dayKey(companyId, date))?.start);
 }
 
 /** Whether what this phone holds has been read back from its disk. */

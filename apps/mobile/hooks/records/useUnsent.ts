@@ -31,3 +31,8 @@ export function usePendingSaves(): { companyId: string; date: Day }[] {
   const saves = useQueuedActions((action) => action.kind === 'save' && isPending(action));
   return useMemo(() => saves.map(({ company, date }) => ({ companyId: company.id, date })), [saves]);
 }
+
+/** The days that were typed and never saved, in all companies. */
+export function useTypedCount(): number {
+  return useStore(useDrafts().typed.state, ({ forms }) => forms.size);
+}

@@ -67,6 +67,11 @@ export function dayKey(companyId: string, date: string): string {
   return `${companyId}/${date}`;
 }
 
+export function partsOfDayKey(key: string): { companyId: string; date: string } {
+  const [companyId = '', date = ''] = key.split('/');
+  return { companyId, date };
+}
+
 export function dayKeyOf({ company, date }: Pick<QueuedAction, 'company' | 'date'>): string {
   return dayKey(company.id, date);
 }

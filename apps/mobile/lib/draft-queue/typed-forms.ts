@@ -4,8 +4,8 @@ import { Shelf, type Disk } from './shelf';
 
 interface TypedState {
   loaded: boolean;
-  /** By day key. The text is not in here, so that a keystroke wakes no subscriber. */
-  starts: Readonly<Record<string, DayCopy>>;
+  /** By day key. */
+  forms: ReadonlyMap<string, TypedForm>;
 }
 
 // The text is still in memory, and Save tells the user of a disk that refuses.
@@ -13,18 +13,22 @@ const ignore = (): void => undefined;
 
 /** One user's half-typed days, each bound to its company and date. */
 export class TypedForms {
-  readonly state = createStore<TypedState>(() => ({ loaded: false, starts: {} }));
+  readonly state = createStore<TypedState>(() => ({ loaded: false, forms: new Map() }));
   private readonly shelf: Shelf<TypedForm>;
-  private readonly forms = new Map<string, TypedForm>();
 
   constructor(disk: Disk, userId: string) {
     this.shelf = new Shelf(disk, `typed/${userId}/`, typedFormSchema);
   }
 
+  private get forms(): TypedState['forms'] {
+    return this.state.getState().forms;
+  }
+
   async load(): Promise<void> {
     const stored = await this.shelf.read().catch(ignore);
-    for (const form of stored?.items ?? []) this.forms.set(form.id, form);
-    this.publish();
+    const forms = new Map(this.forms);
+    for (const form of stored?.items ?? []) forms.set(form.id, form);
+    this.state.setState({ loaded: true, forms });
   }
 
   valuesOf(id: string): DayForm | undefined {
@@ -49,26 +53,19 @@ export class TypedForms {
   }
 
   drop(id: string): void {
-    if (!this.forms.delete(id)) return;
+    const forms = new Map(this.forms);
+    if (!forms.delete(id)) return;
     this.shelf.remove(id).catch(ignore);
-    this.publish();
+    this.state.setState({ forms });
   }
 
   async erase(): Promise<void> {
-    this.forms.clear();
-    this.publish();
+    this.state.setState({ forms: new Map() });
     await this.shelf.erase();
   }
 
   private put(form: TypedForm): void {
-    const sameStart = this.forms.get(form.id)?.start === form.start;
-    this.forms.set(form.id, form);
     this.shelf.put(form).catch(ignore);
-    if (!sameStart) this.publish();
-  }
-
-  private publish(): void {
-    const starts = Object.fromEntries([...this.forms].map(([id, { start }]) => [id, start]));
-    this.state.setState({ loaded: true, starts });
+    this.state.setState({ forms: new Map(this.forms).set(form.id, form) });
   }
 }

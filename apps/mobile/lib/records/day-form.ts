@@ -1,6 +1,6 @@
 import type { CategoryNames } from '@insights/domain/categories';
 import { underCurrentNames, withCurrentNames } from '@insights/domain/day-lines';
-import { AMOUNT_FIELDS, mapAmounts, sameFigures, type Figures } from '@insights/domain/figures';
+import { AMOUNT_FIELDS, AMOUNT_LABELS, mapAmounts, sameFigures, type Figures } from '@insights/domain/figures';
 import type { Money } from '@insights/domain/money';
 import { parseAmount, spellAmount, type DecimalMark } from '@insights/domain/money-parse';
 import { noteSchema } from '@insights/domain/schemas/records';
@@ -22,6 +22,14 @@ function amountTexts(form: DayForm): [name: string, text: string][] {
     ...form.sales.map(({ text }, index): [string, string] => [salesFieldName(index), text]),
     ...AMOUNT_FIELDS.map((field): [string, string] => [field, form[field]]),
   ];
+}
+
+/** The fields that hold something, exactly as typed. */
+export function filledFields(form: DayForm): { label: string; text: string }[] {
+  return [
+    ...form.sales.map(({ category, text }) => ({ label: category, text })),
+    ...AMOUNT_FIELDS.map((field) => ({ label: AMOUNT_LABELS[field], text: form[field] })),
+  ].filter(({ text }) => !isBlank(text));
 }
 
 /** Gives the form a field for each category of today, and keeps a removed one only while it holds something. */

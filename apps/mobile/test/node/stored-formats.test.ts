@@ -45,9 +45,9 @@ test('a typed form keeps the copy that it began on, and follows only its own app
   const { disk, queue, typed } = await open();
   typed.keep(FORM, typed.valuesOf(FORM)!, { base: { version: 9, after: null }, figures: null });
   typed.follow(queue.actions[1]!, 3);
-  expect(typed.state.getState().starts[FORM]!.base.version).toBe(2);
+  expect(typed.state.getState().forms.get(FORM)!.start.base.version).toBe(2);
 
   typed.follow(queue.actions[2]!, 4);
   const restarted = await open(disk, {});
-  expect(restarted.typed.state.getState().starts[FORM]!.base).toEqual({ version: 4, after: null });
+  expect(restarted.typed.state.getState().forms.get(FORM)!.start.base).toEqual({ version: 4, after: null });
 });

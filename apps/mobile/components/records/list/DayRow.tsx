@@ -13,9 +13,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
 import { useTypedStart } from '@/hooks/records/useDays';
 import type { DayStatus } from '@/lib/draft-queue/day-state';
-import { STATUSES } from '../statuses';
+import { NOT_SAVED, STATUSES } from '../statuses';
 
-const NOT_SAVED = 'Typed, not saved';
 const GAP = 'min-h-12 flex-row items-center gap-2 rounded-2xl border border-dashed border-field-line px-4 py-2';
 
 interface DayRowProps {
@@ -31,7 +30,7 @@ function MissingRow({ date, isToday, isTyped, onOpen }: DayRowProps & { isTyped:
   const canFill = useCan('editDrafts');
   const day = dayLabel(date, 'weekday');
   const absence = isToday ? 'Not entered yet' : STATUSES.missing.label;
-  const state = isTyped ? NOT_SAVED : absence;
+  const state = isTyped ? NOT_SAVED.label : absence;
   const content = (
     <>
       <Text variant="label" className="flex-1 text-muted">
@@ -59,7 +58,12 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
   if (status === 'missing') return <MissingRow {...props} isTyped={isTyped} />;
 
   const day = dayLabel(date, 'weekday');
-  const spoken = [day, STATUSES[status].label, sales !== null && formatMoney(sales, currency), isTyped && NOT_SAVED];
+  const spoken = [
+    day,
+    STATUSES[status].label,
+    sales !== null && formatMoney(sales, currency),
+    isTyped && NOT_SAVED.label,
+  ];
   return (
     <TouchableCard label={spoken.filter(Boolean).join(', ')} onPress={() => onOpen(date)} className="gap-1 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -72,7 +76,7 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
           numberOfLines={1}
           className={isTyped ? 'flex-1 font-semibold text-warning-ink' : 'flex-1'}
         >
-          {isTyped ? NOT_SAVED : caption}
+          {isTyped ? NOT_SAVED.label : caption}
         </Text>
         <Badge {...STATUSES[status]} />
       </View>

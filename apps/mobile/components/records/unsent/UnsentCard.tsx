@@ -1,6 +1,7 @@
+import type { Day } from '@insights/domain/calendar';
 import { dayLabel } from '@insights/domain/date-labels';
 import type { Company } from '@insights/domain/schemas/companies';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -18,19 +19,34 @@ export function useCompanyOf({ company: { id, currency } }: QueuedAction): { com
   return { company, ledger: company ?? { currency, categories: [], removedCategories: [], formerCategoryNames: [] } };
 }
 
-/** The frame around one day's unsent actions. */
-export function UnsentCard({ action, children }: { action: QueuedAction; children: ReactNode }): ReactNode {
-  const { company } = useCompanyOf(action);
+interface DayFrameProps {
+  date: Day;
+  companyName: string;
+  badge: ComponentProps<typeof Badge>;
+  children: ReactNode;
+}
+
+export function DayFrame({ date, companyName, badge, children }: DayFrameProps): ReactNode {
   return (
-    <Card testID={`unsent ${action.date}`} className="gap-3">
+    <Card testID={`unsent ${date}`} className="gap-3">
       <View accessible className="flex-row items-start gap-3">
         <View className="flex-1">
-          <Text variant="strong">{dayLabel(action.date, 'weekdayFull')}</Text>
-          <Text variant="caption">{(company ?? action.company).name}</Text>
+          <Text variant="strong">{dayLabel(date, 'weekdayFull')}</Text>
+          <Text variant="caption">{companyName}</Text>
         </View>
-        <Badge {...STATUSES[isPending(action) ? 'pending' : 'notApplied']} />
+        <Badge {...badge} />
       </View>
       {children}
     </Card>
+  );
+}
+
+/** The frame around one day's unsent actions. */
+export function UnsentCard({ action, children }: { action: QueuedAction; children: ReactNode }): ReactNode {
+  const { name } = useCompanyOf(action).company ?? action.company;
+  return (
+    <DayFrame date={action.date} companyName={name} badge={STATUSES[isPending(action) ? 'pending' : 'notApplied']}>
+      {children}
+    </DayFrame>
   );
 }
