@@ -73,6 +73,29 @@ test('an owner answers the questions, makes a column a category, and sees the fi
   await expect(kpi(page, 'YTD sales')).toContainText('₹1,23,265.51');
 });
 
+test('amounts are left out only by consent, and columns that are added together are named', async ({
+  owner,
+  company,
+  openApp,
+}) => {
+  const page = await openApp(owner, { company, path: '/app/import' });
+  await pickFile(page, 'S.No,Date,Retail,Sweets,Mithai,Tips\n1,2026-05-01,1000,200,30,4');
+  await expect(text(page, 'The amounts under "Sweets", "Mithai" and "Tips"')).toBeVisible();
+  await inspectScreen(page, 'import-unplaced');
+  await button(page, 'Sweets: Ignore').click();
+  await radio(page, 'New category: Sweets').click();
+  await expect(row(page, 'Gross sales')).toContainText('₹1,200');
+  await button(page, 'Mithai: Ignore').click();
+  await expect(page.getByRole('radio', { name: /^New category/ })).toHaveCount(1);
+  await radio(page, 'Sales: Sweets').click();
+
+  await expect(text(page, 'Added together as Sweets')).toBeVisible();
+  await expect(button(page, 'Answer above to import')).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Import without them' }).click();
+  await importAs(page, '1 day', 'closed days');
+  expect((await owner.ok('GET', company.dayPath('2026-05-01'))).salesByCategory).toEqual({ Retail: 1000, Sweets: 230 });
+});
+
 test('problems name their rows and stop the import, and a corrected file goes in', async ({
   owner,
   company,

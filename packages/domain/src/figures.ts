@@ -85,3 +85,7 @@ export function sameFigures(a: Figures, b: Figures): boolean {
     categories.every((category) => salesIn(a, category) === salesIn(b, category))
   );
 }
+
+export function isAmountField(name: string | undefined): name is AmountField {
+  return AMOUNT_FIELDS.includes(name as AmountField);
+}

@@ -14,7 +14,7 @@ export type ParsedAmount = { ok: true; amount: Money } | { ok: false; problem: s
 export const AMOUNT_PROBLEMS = {
   negative: 'An amount cannot be negative.',
   tooPrecise: 'Use at most two decimals.',
-  tooLarge: 'An amount can be at most 9,999,999,999.99.',
+  tooLarge: 'An amount can have at most ten digits before its decimals.',
 } as const;
 
 const LONGEST_SPELLING = 64;
@@ -25,14 +25,14 @@ const TRAILING_SIGN = new RegExp(String.raw`\s*(?:${CURRENCY_SIGN}|/-)$`, 'iu');
 const GROUPED_WHOLE = /^(?:\d*|[1-9]\d{0,2}(?:_\d{3})+|[1-9]\d?(?:_\d{2})+_\d{3})$/;
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
+export function withWesternDigits(text: string): string {
+  return text.replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)));
+}
+
 /** Reads digits with Indian or Western grouping and a currency sign; null if they could mean two things, or none. */
 export function readNumber(text: string, decimalMark: DecimalMark): WrittenNumber | null {
   if (text.length > LONGEST_SPELLING || text.includes('_')) return null;
-  const bare = text
-    .trim()
-    .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)))
-    .replace(LEADING_SIGN, '$1')
-    .replace(TRAILING_SIGN, '');
+  const bare = withWesternDigits(text.trim()).replace(LEADING_SIGN, '$1').replace(TRAILING_SIGN, '');
   const negative = /^[-−]/.test(bare);
   const [grouped = '', fraction = '', ...extra] = bare.slice(negative ? 1 : 0).split(decimalMark);
   const marked = grouped.replace(/[\s.,'’]/g, '_');

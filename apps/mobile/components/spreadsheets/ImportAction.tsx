@@ -36,9 +36,9 @@ function StatusDialog({ report: { created, drafts }, onChoose, onClose }: Status
   );
 }
 
-function obstacleIn({ problems, created }: ImportReport): string | undefined {
+function obstacleIn({ problems, questions, created }: ImportReport, choices: ImportQuery): string | undefined {
   if (problems.some(({ question }) => !question)) return 'Fix the problems to import';
-  if (problems.length > 0) return 'Answer above to import';
+  if (questions.some(({ question }) => !choices[question])) return 'Answer above to import';
   return created === 0 ? 'Nothing new to import' : undefined;
 }
 
@@ -67,7 +67,7 @@ export function ImportAction({ flow }: { flow: ImportFlow }): ReactNode {
   }
   if (!preview) return <Button size="large" icon="attach-file" label="Choose a file" onPress={flow.pick} />;
 
-  const obstacle = obstacleIn(preview);
+  const obstacle = obstacleIn(preview, flow.choices);
   const commit = (status: ImportQuery['as']): void => {
     setAsking(false);
     flow.commit(status);

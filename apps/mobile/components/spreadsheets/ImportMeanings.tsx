@@ -58,8 +58,8 @@ export function LabelMeanings({ company, report, choices: { labels = [] }, onCho
     onChoose({
       labels: [...labels.filter(({ label }) => !changes.some((change) => change.label === label)), ...changes],
     });
-  const asNewCategories = report.labels.flatMap(({ label, meaning }) => {
-    const name = meaning ? undefined : newCategoryFrom(label, company);
+  const asNewCategories = report.labels.flatMap(({ label, meaning, notSales }) => {
+    const name = meaning || notSales ? undefined : newCategoryFrom(label, company);
     return name ? [{ label, meaning: salesMeaning(name) }] : [];
   });
   if (report.labels.length === 0) return null;

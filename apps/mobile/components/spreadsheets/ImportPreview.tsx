@@ -28,7 +28,7 @@ export function ImportPreview({ company, report, flow: { choices, choose } }: Im
       )}
       <ImportQuestions questions={report.questions} choices={choices} onChoose={choose} />
       <ImportProblems report={report} />
-      <ImportSummary report={report} />
+      <ImportSummary report={report} currency={company.currency} />
       <LabelMeanings {...meanings} />
       <ColumnMeanings {...meanings} />
       <MonthlyTotals months={report.months} currency={company.currency} />

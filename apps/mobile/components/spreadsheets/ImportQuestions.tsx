@@ -27,6 +27,8 @@ const WORDING: Record<ImportQuestion, Wording> = {
   },
   round: { title: 'Round the amounts?', answers: [{ label: 'Round each to two decimals', value: true }] },
   addUp: { title: 'Add rows together?', answers: [{ label: 'Add up the rows of each date', value: true }] },
+  dateAbove: { title: 'Use the date above?', answers: [{ label: 'Give such sales the date above them', value: true }] },
+  leaveOut: { title: 'Leave these amounts out?', answers: [{ label: 'Import without them', value: true }] },
 };
 
 interface ImportQuestionsProps {

@@ -1,6 +1,7 @@
 import { monthLabel, rangeLabel } from '@insights/domain/date-labels';
+import { TOTAL_LABELS } from '@insights/domain/figures';
 import { formatMoney } from '@insights/domain/money-format';
-import type { ImportReport } from '@insights/domain/schemas/spreadsheets';
+import { figureLabel, type ImportReport } from '@insights/domain/schemas/spreadsheets';
 import { counted, listed } from '@insights/domain/wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { addedTogether } from '@/lib/spreadsheets/import-meanings';
 
 const MOST_NAMED = 12;
 
@@ -25,8 +27,8 @@ function Detail({ title, items, total = items.length }: { title: string; items: 
 }
 
 /** What goes in, and everything that does not. */
-export function ImportSummary({ report }: { report: ImportReport }): ReactNode {
-  const { created, span, skipped, columns, labels, sheets, sheet } = report;
+export function ImportSummary({ report, currency }: { report: ImportReport; currency: string }): ReactNode {
+  const { created, span, totals, skipped, columns, labels, sheets, sheet } = report;
   const isIgnored = ({ meaning }: { meaning: string | null }): boolean => meaning === 'ignore';
   if (created + skipped === 0) return null;
   return (
@@ -35,11 +37,23 @@ export function ImportSummary({ report }: { report: ImportReport }): ReactNode {
         <Text variant="figure">{created > 0 ? counted(created, 'new day') : 'No new days'}</Text>
         {span && <Text variant="secondary">{rangeLabel(span)}</Text>}
       </View>
+      {created > 0 && (
+        <View className="-mb-3">
+          {(['grossSales', 'profitBeforeTax'] as const).map((total) => (
+            <ValueRow key={total} divided label={TOTAL_LABELS[total]}>
+              <Amount amount={totals[total]} currency={currency} />
+            </ValueRow>
+          ))}
+        </View>
+      )}
       <Detail
         title={`${counted(skipped, 'day')} skipped, with a record already`}
         items={report.skippedRanges.map(rangeLabel)}
       />
       <Detail title="New categories" items={report.newCategories} />
+      {addedTogether(columns).map(({ figure, headings }) => (
+        <Detail key={figure} title={`Added together as ${figureLabel(figure)}`} items={headings} />
+      ))}
       <Detail title="Ignored columns" items={columns.filter(isIgnored).map(({ heading }) => heading)} />
       <Detail title="Ignored names" items={labels.filter(isIgnored).map(({ label }) => label)} />
       <Detail

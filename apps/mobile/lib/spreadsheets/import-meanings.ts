@@ -7,7 +7,14 @@ import {
 } from '@insights/domain/categories';
 import { AMOUNT_FIELDS, AMOUNT_LABELS } from '@insights/domain/figures';
 import { categoryNameSchema } from '@insights/domain/schemas/companies';
-import { salesMeaning, type ColumnMeaning, type LabelMeaning } from '@insights/domain/schemas/spreadsheets';
+import {
+  isFigure,
+  salesMeaning,
+  type ColumnMeaning,
+  type Figure,
+  type ImportReport,
+  type LabelMeaning,
+} from '@insights/domain/schemas/spreadsheets';
 
 export interface MeaningChoice<Meaning> {
   value: Meaning;
@@ -30,16 +37,18 @@ export function newCategoryFrom(heading: string, company: CategoryNames): string
 
 /** What a name in the file can be. `added` holds the new categories that the import has so far. */
 export function labelChoices(name: string, company: CategoryNames, added: string[]): MeaningChoice<LabelMeaning>[] {
-  const own = newCategoryFrom(name, company);
-  const offersOwn = own !== undefined && !added.some((other) => categoryKey(other) === categoryKey(own));
+  const fresh = newCategoryFrom(name, company);
+  const own = fresh && (added.find((other) => categoryKey(other) === categoryKey(fresh)) ?? fresh);
   const sales = (category: string, label: string): MeaningChoice<LabelMeaning> => ({
     value: salesMeaning(category),
     label,
   });
   return [
     { value: 'ignore', label: 'Ignore' },
-    ...(offersOwn ? [own, ...added] : added).map((category) => sales(category, `New category: ${category}`)),
-    ...company.categories.map((category) => sales(category, `Sales: ${category}`)),
+    ...(own ? [sales(own, `New category: ${own}`)] : []),
+    ...[...company.categories, ...added.filter((other) => other !== own)].map((category) =>
+      sales(category, `Sales: ${category}`),
+    ),
     ...company.removedCategories.map((category) => sales(category, `Sales: ${categoryLabel(category, true)}`)),
     ...AMOUNT_FIELDS.map((field) => ({ value: field, label: AMOUNT_LABELS[field] })),
   ];
@@ -51,4 +60,13 @@ export function columnChoices(
   added: string[],
 ): MeaningChoice<ColumnMeaning>[] {
   return [...labelChoices(heading, company, added), ...COLUMN_JOBS];
+}
+
+/** The figures that several columns go into. */
+export function addedTogether(columns: ImportReport['columns']): { figure: Figure; headings: string[] }[] {
+  const figures = new Set(columns.map(({ meaning }) => meaning).filter(isFigure));
+  return [...figures].flatMap((figure) => {
+    const headings = columns.filter(({ meaning }) => meaning === figure).map(({ heading }) => heading);
+    return headings.length > 1 ? { figure, headings } : [];
+  });
 }

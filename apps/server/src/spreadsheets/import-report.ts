@@ -1,6 +1,6 @@
 import { addDays, monthOf, type Day, type DayRange } from '@insights/domain/calendar';
 import { totalsOf } from '@insights/domain/figures';
-import { exact } from '@insights/domain/money';
+import { exact, sum } from '@insights/domain/money';
 import type { ImportReport } from '@insights/domain/schemas/spreadsheets';
 import type { ImportedDay } from './reading/days';
 import type { FileReading } from './reading/read-file';
@@ -38,6 +38,7 @@ function monthsOf(days: ImportedDay[]): ImportReport['months'] {
 export function reportOn({ days, ...reading }: FileReading, taken: Set<Day>): ImportReport {
   const fresh = days.filter(({ date }) => !taken.has(date));
   const skipped = days.map(({ date }) => date).filter((date) => taken.has(date));
+  const months = monthsOf(fresh);
   return {
     ...reading,
     created: fresh.length,
@@ -45,6 +46,10 @@ export function reportOn({ days, ...reading }: FileReading, taken: Set<Day>): Im
     skipped: skipped.length,
     skippedRanges: runsOf(skipped),
     span: spanOf(fresh),
-    months: monthsOf(fresh),
+    totals: {
+      grossSales: sum(months.map(({ grossSales }) => grossSales)),
+      profitBeforeTax: sum(months.map(({ profitBeforeTax }) => profitBeforeTax)),
+    },
+    months,
   };
 }

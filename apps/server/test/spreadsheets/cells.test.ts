@@ -94,7 +94,7 @@ describe('amounts', () => {
   test.each([
     ['-5', 'cannot be negative'],
     ['(500)', 'cannot be negative'],
-    ['10000000000', 'at most 9,999,999,999.99'],
+    ['10000000000', 'at most ten digits'],
     ['5 lakh', 'not an amount'],
     ['12%', 'not an amount'],
     ['#REF!', 'not an amount'],

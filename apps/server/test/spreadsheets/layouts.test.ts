@@ -76,6 +76,29 @@ describe('a row a day', () => {
     });
   });
 
+  test('amounts that have no place are asked about, and stop a file that would have no sales', async () => {
+    const register =
+      'S.No,Date,Cash Sale,UPI,Sales Return,Gross sales,Weather\n1,2026-04-01,"12,500",800,100,13300,Dry';
+    expect(await problemsOf(register)).toEqual([
+      expect.stringContaining('1: The amounts under "Cash Sale" and "UPI" '),
+    ]);
+    expect(await daysOf(register, { leaveOut: true })).toEqual({ '2026-04-01': { returns: 10_000 } });
+    expect(await read(register, { columns: [{ index: 2, meaning: 'sales:Retail' }] })).toMatchObject({
+      problems: [],
+      questions: [{ question: 'leaveOut', message: expect.stringContaining('under "UPI" match') }],
+    });
+  });
+
+  test('a day marked as a holiday had no trading, and dates may be in Hindi', async () => {
+    const file = lines('Date,Retail', '१३-०४-२०२६,Holiday', '14 अप्रैल 2026,बंद', '१ फ़रवरी २०२६,5', '2-दिसम्बर-25,CLOSED');
+    expect(await daysOf(file)).toEqual({
+      '2025-12-02': {},
+      '2026-02-01': { Retail: 500 },
+      '2026-04-13': {},
+      '2026-04-14': {},
+    });
+  });
+
   test('rows with one date are added only by consent', async () => {
     const file = 'Date,Retail\n2026-04-01,1\n2026-04-01,2';
     expect(await problemsOf(file)).toEqual(['3: Rows 2 and 3 have the same date.']);
@@ -128,6 +151,49 @@ describe('a row a sale', () => {
     expect(await problemsOf(file)).toEqual(['7: Choose which category or field "Sweets" belongs to.']);
     const placed = await daysOf(file, { labels: [{ label: 'Sweets', meaning: 'sales:Wholesale' }] });
     expect(placed['2026-04-02']).toEqual({ Wholesale: 1200 });
+  });
+
+  test('a purchase, a return or a cancelled bill is never counted as a sale unasked', async () => {
+    const file = lines(
+      'Date,Type,Category,Amount,Status',
+      '2026-04-01,Sale,Retail,10,Paid',
+      '2026-04-01,Purchase,Retail,7,Paid',
+      '2026-04-01,Return,Retail,1,Paid',
+      '2026-04-01,Expense,Interest,2,Paid',
+      '2026-04-01,Sale,Retail,500,Cancelled',
+      '2026-04-01,Expense,Interest,300,CANCELLED',
+    );
+    expect(await problemsOf(file)).toEqual([
+      expect.stringContaining('3: Rows marked "Purchase" are not sales'),
+      expect.stringContaining('6: Rows marked "Cancelled" are not sales'),
+    ]);
+    const labels = [
+      { label: 'Purchase', meaning: 'directCost' as const },
+      { label: 'Cancelled', meaning: 'ignore' as const },
+    ];
+    expect(await daysOf(file, { labels })).toEqual({
+      '2026-04-01': { Retail: 1000, directCost: 700, returns: 100, interest: 200 },
+    });
+    const columns = [1, 4].map((index) => ({ index, meaning: 'ignore' as const }));
+    expect((await daysOf(file, { columns }))['2026-04-01'].Retail).toBe(51_800);
+  });
+
+  test('a date written once serves the sales right below it, by consent', async () => {
+    const file = lines(
+      'Date,Category,Amount',
+      '2026-04-01,Retail,1',
+      ',Retail,2',
+      '2026-04-02,Retail,3',
+      ',Wholesale,4',
+    );
+    expect(await problemsOf(file)).toEqual(['3: This sale has no date of its own.']);
+    expect(await daysOf(file, { dateAbove: true })).toEqual({
+      '2026-04-01': { Retail: 300 },
+      '2026-04-02': { Retail: 300, Wholesale: 400 },
+    });
+    expect(await problemsOf(lines(file, 'Next day,,', ',Retail,10'), { dateAbove: true })).toEqual([
+      '7: This row has amounts but no date.',
+    ]);
   });
 
   test('a sale without a category, and a day past the largest amount, are problems', async () => {

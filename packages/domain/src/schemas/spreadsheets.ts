@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { AMOUNT_FIELDS, type AmountField } from '../figures';
+import { AMOUNT_FIELDS, AMOUNT_LABELS, isAmountField, type AmountField } from '../figures';
 import { daySchema, dayRangeSchema, monthSchema, totalSchema } from './common';
 import { categoryNameSchema } from './companies';
 
@@ -28,6 +28,14 @@ export function isSalesMeaning(meaning: string): meaning is SalesMeaning {
 
 export function categoryOf(meaning: SalesMeaning): string {
   return meaning.slice(SALES.length);
+}
+
+export function isFigure(meaning: string): meaning is Figure {
+  return isSalesMeaning(meaning) || isAmountField(meaning);
+}
+
+export function figureLabel(figure: Figure): string {
+  return isSalesMeaning(figure) ? categoryOf(figure) : AMOUNT_LABELS[figure];
 }
 
 /** The meanings that one column at most can have. With `category` and `amount`, a file has a row a sale. */
@@ -69,12 +77,14 @@ export const importQuerySchema = z.object({
   decimalMark: z.enum(['.', ',']).optional(),
   round: z.stringbool().optional().describe('Round each cell half up to two decimals'),
   addUp: z.stringbool().optional().describe('Add together rows that have one date'),
+  dateAbove: z.stringbool().optional().describe('A sale without a date has that of the row above'),
+  leaveOut: z.stringbool().optional().describe('Leave out the columns of amounts that have no meaning'),
   sheet: z.string().max(100).optional().describe("By default, a workbook's first sheet with dates"),
   columns: jsonCodec(z.array(columnChoiceSchema)).optional().describe('JSON: [{ index, meaning }]'),
   labels: jsonCodec(z.array(labelChoiceSchema)).optional().describe('JSON: [{ label, meaning }]'),
 });
 
-const questionSchema = z.enum(['dateOrder', 'decimalMark', 'round', 'addUp']);
+const questionSchema = z.enum(['dateOrder', 'decimalMark', 'round', 'addUp', 'dateAbove', 'leaveOut']);
 
 const problemSchema = z.object({
   row: z.int().describe('As a spreadsheet program numbers it'),
@@ -94,12 +104,15 @@ export const importReportSchema = z.object({
   sheet: z.string().nullable(),
   columns: z.array(columnChoiceSchema.extend({ heading: z.string(), samples: z.array(z.string()) })),
   labels: z
-    .array(z.object({ label: z.string(), rows: z.int(), meaning: labelMeaningSchema.nullable() }))
-    .describe('The names in the category column of a file with a row a sale'),
+    .array(
+      z.object({ label: z.string(), rows: z.int(), meaning: labelMeaningSchema.nullable(), notSales: z.boolean() }),
+    )
+    .describe('In a file with a row a sale: the names in the category column, and marks such as "Cancelled"'),
   newCategories: z.array(z.string()),
   leftOutRows: z.array(z.int()).describe('The first hundred totals, subheadings and dates without figures'),
   leftOutCount: z.int(),
   span: dayRangeSchema.nullable().describe('Of the days created'),
+  totals: z.object({ grossSales: totalSchema, profitBeforeTax: totalSchema }).describe('Of the days created'),
   months: z.array(
     z.object({ month: monthSchema, days: z.int(), grossSales: totalSchema, profitBeforeTax: totalSchema }),
   ),

@@ -14,7 +14,7 @@ export type CellAmount = { amount: Money; rounded: boolean } | { problem: string
 export type MarkEvidence = 'point' | 'comma' | 'unclearPoint' | 'unclearComma';
 
 const PLAIN = /^(\d+)(?:\.(\d\d?))?$/;
-const NIL = /^(?:(?:\p{Sc}|Rs\.?)?\s*[-–—−]+|nil)$/iu;
+const NIL = /^(?:(?:\p{Sc}|Rs\.?)?\s*[-–—−]+|nil|(?:shop )?closed|holiday|no sales?|छुट्टी|बंद)$/iu;
 const BRACKETED = /^(\D*)\((.*)\)$/;
 const EXPONENT = /^\d+(?:[.,]\d+)?e[+-]?\d\d?$/i;
 const plainDigits = new Intl.NumberFormat('en-US', { useGrouping: false, maximumFractionDigits: 9 });

@@ -1,18 +1,18 @@
-import { AMOUNT_LABELS } from '@insights/domain/figures';
+import { isAmountField } from '@insights/domain/figures';
 import { categoryNameSchema } from '@insights/domain/schemas/companies';
 import {
-  categoryOf,
+  figureLabel,
+  isFigure,
   isSalesMeaning,
   salesMeaning,
   SINGLE_MEANINGS,
   type ColumnMeaning,
-  type Figure,
   type ImportQuery,
 } from '@insights/domain/schemas/spreadsheets';
 import { listed } from '@insights/domain/wording';
 import { best, cellAt, columnLetters, excerpt, type Cell } from './cells';
 import { isNumberedDate, isSpeltDate } from './dates';
-import { isAmountField, type HeadingMatch, type HeadingMatcher } from './headings';
+import type { HeadingMatch, HeadingMatcher } from './headings';
 import type { Table } from './table';
 
 export interface Column {
@@ -25,14 +25,6 @@ export interface Column {
   meaning: ColumnMeaning;
   /** The owner gave it this meaning. */
   chosen: boolean;
-}
-
-export function isFigure(meaning: ColumnMeaning): meaning is Figure {
-  return isSalesMeaning(meaning) || isAmountField(meaning);
-}
-
-export function figureLabel(figure: Figure): string {
-  return isSalesMeaning(figure) ? categoryOf(figure) : AMOUNT_LABELS[figure];
 }
 
 export function statusOf(cell: Cell): 'draft' | 'closed' | undefined {
@@ -114,7 +106,7 @@ export function understandColumns(table: Table, match: HeadingMatcher, choices: 
   return columns;
 }
 
-function namesOf(columns: Column[]): string {
+export function namesOf(columns: Column[]): string {
   return listed(columns.map(({ heading }) => `"${heading}"`));
 }
 

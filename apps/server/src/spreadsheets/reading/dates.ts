@@ -1,4 +1,5 @@
 import { addDays, EARLIEST_DAY, isDay, type Day } from '@insights/domain/calendar';
+import { withWesternDigits } from '@insights/domain/money-parse';
 import type { ImportQuery } from '@insights/domain/schemas/spreadsheets';
 import { todayIn } from '@insights/domain/time-zone';
 import type { Cell } from './cells';
@@ -10,6 +11,8 @@ export type DateReadings = Record<DateOrder, Day | null>;
 
 const LONGEST_SPELLING = 64;
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');
+/** How each starts in Hindi, where the rest is spelt in several ways. */
+const HINDI_MONTHS = 'जन फ मार्च अप्र मई जून जुल अग सित अक् नव दिस'.split(' ');
 const WEEKDAY = /\(?\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b[.,)]?/;
 const TIME = /(?:t|,? )\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m|z|utc|[+-]\d\d:?\d\d)?$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT(?!00:00)[\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
@@ -33,10 +36,15 @@ function eitherWay(day: Day | null): DateReadings {
   return { dmy: day, mdy: day };
 }
 
+function inEnglish(word: string): string {
+  return MONTHS[HINDI_MONTHS.findIndex((start) => word.startsWith(start))] ?? word;
+}
+
 function speltDate(cell: Cell): DateReadings | null {
   if (typeof cell === 'number' || cell.length > LONGEST_SPELLING) return null;
-  const text = cell
+  const text = withWesternDigits(cell)
     .normalize('NFKC')
+    .replace(/\p{sc=Devanagari}+/u, inEnglish)
     .toLowerCase()
     .replace(WEEKDAY, '')
     .trim()

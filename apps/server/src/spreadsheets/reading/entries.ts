@@ -1,6 +1,6 @@
-import type { ColumnMeaning } from '@insights/domain/schemas/spreadsheets';
+import { isFigure, type ColumnMeaning } from '@insights/domain/schemas/spreadsheets';
 import { cellAt, quoted, remembering, type Cell } from './cells';
-import { isFigure, type Column } from './columns';
+import type { Column } from './columns';
 import { readDate, type DateReadings } from './dates';
 import type { Findings } from './findings';
 import type { NumberedRow, Table } from './table';
@@ -15,6 +15,8 @@ export interface Layout {
   category?: Column;
   note?: Column;
   status?: Column;
+  /** Those that have no meaning, and that the owner has not set aside. */
+  others: Column[];
 }
 
 /** A row with a date and something to import. */
@@ -32,7 +34,8 @@ export function layoutOf(columns: Column[]): Layout | undefined {
   const find = (meaning: ColumnMeaning): Column | undefined => columns.find((column) => column.meaning === meaning);
   const date = find('date');
   const amounts = columns.filter(({ meaning }) => isFigure(meaning) || meaning === 'amount');
-  return date && { date, amounts, category: find('category'), note: find('note'), status: find('status') };
+  const others = columns.filter(({ meaning, chosen }) => meaning === 'ignore' && !chosen);
+  return date && { date, amounts, others, category: find('category'), note: find('note'), status: find('status') };
 }
 
 export function cellOf({ cells }: NumberedRow, column: Column | undefined): Cell {
@@ -65,8 +68,11 @@ export function sortRows(table: Table, layout: Layout, timeZone: string, finding
     if (dateIn(cellOf(row, layout.date)) && layout.amounts.some((column) => /^[\d.,]+$/.test(`${cellOf(row, column)}`)))
       findings.problem(row.number, `This row has figures, but the headings are below it, in row ${table.headingRow}.`);
 
+  let date: DateReadings | null = null;
   for (const row of table.body) {
-    const date = dateIn(cellOf(row, layout.date));
+    if (date && isSaleWithoutDate(row, layout, table))
+      findings.ask('dateAbove', row.number, 'This sale has no date of its own.');
+    else date = dateIn(cellOf(row, layout.date));
     if (date && row.cells.length > table.width)
       findings.problem(
         row.number,
@@ -80,6 +86,11 @@ export function sortRows(table: Table, layout: Layout, timeZone: string, finding
     else sorted.undated.push(row);
   }
   return sorted;
+}
+
+/** Many books write a date once, beside the day's first sale. */
+function isSaleWithoutDate(row: NumberedRow, layout: Layout, table: Table): boolean {
+  return cellOf(row, layout.date) === '' && cellOf(row, layout.category) !== '' && !isLeftOut(row, layout, table);
 }
 
 function isLeftOut(row: NumberedRow, layout: Layout, { headings }: Table): boolean {

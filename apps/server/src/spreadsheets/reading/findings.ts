@@ -17,12 +17,12 @@ export class Findings {
     this.add({ row, message });
   }
 
-  /** A question is asked once for the whole file, and is a problem until it is answered. */
-  ask(question: ImportQuestion, row: number, message: string): void {
+  /** A question is asked once for the whole file. Unless it is `optional`, it is a problem until it is answered. */
+  ask(question: ImportQuestion, row: number, message: string, { optional = false } = {}): void {
     const { questions } = this.report;
     if (questions.some((asked) => asked.question === question)) return;
     questions.push({ row, message, question });
-    if (!this.answers[question]) this.add({ row, message, question });
+    if (!optional && !this.answers[question]) this.add({ row, message, question });
   }
 
   leaveOut(row: number): void {

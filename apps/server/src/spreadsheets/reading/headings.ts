@@ -1,5 +1,5 @@
 import { categoryKey, categoryResolver, type CategoryNames } from '@insights/domain/categories';
-import { AMOUNT_FIELDS, AMOUNT_LABELS, TOTAL_LABELS, type AmountField } from '@insights/domain/figures';
+import { AMOUNT_FIELDS, AMOUNT_LABELS, TOTAL_LABELS } from '@insights/domain/figures';
 import type { ColumnMeaning } from '@insights/domain/schemas/spreadsheets';
 import { HEADINGS, SALES_HEADING_START } from '../export-headings';
 
@@ -73,8 +73,4 @@ export function headingMatcher(company: CategoryNames): HeadingMatcher {
       find(oneLine) ?? (builtIn ? undefined : resolve(oneLine.replace(UNIT, '').replace(SALES_WORD, '')));
     return { category, marked: false, exact, builtIn };
   };
-}
-
-export function isAmountField(meaning: string | undefined): meaning is AmountField {
-  return AMOUNT_FIELDS.includes(meaning as AmountField);
 }

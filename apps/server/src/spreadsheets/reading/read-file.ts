@@ -14,12 +14,13 @@ import { excerpt, isBlankRow, type Sheet } from './cells';
 import { columnProblems, columnsOf, findDateColumn, understandColumns, type Column } from './columns';
 import { checkForSwappedDates, settleDateOrder, settleDecimalMark } from './conventions';
 import { readDays, sumsColumns, type ImportedDay } from './days';
-import { layoutOf, sortRows, undatedProblem, type Layout } from './entries';
+import { cellOf, layoutOf, sortRows, undatedProblem, type Layout } from './entries';
 import { Findings, type FindingsReport } from './findings';
 import { headingMatcher, type HeadingMatcher } from './headings';
 import { understandLabels, type Label } from './labels';
 import { readSheets } from './sheets';
 import { findTable, type Table } from './table';
+import { askAboutUnplacedColumns } from './unplaced-columns';
 
 const SAMPLES_SHOWN = 3;
 
@@ -76,6 +77,7 @@ function readRows(sheet: Sheet, table: Table, columns: Column[], layout: Layout,
       table.headingRow,
       `A company has at most ${MAX_ACTIVE_CATEGORIES} categories. Add fewer new ones.`,
     );
+  if (!layout.category) askAboutUnplacedColumns(columns, table.headingRow, findings);
   if (entries.length === 0) findings.problem(table.headingRow, 'No row has both a date and an amount.');
 
   const dateOrder = settleDateOrder(entries, layout, query.dateOrder, findings);
@@ -85,7 +87,8 @@ function readRows(sheet: Sheet, table: Table, columns: Column[], layout: Layout,
   checkForSwappedDates(entries, layout, dateOrder, findings);
   const rules = { layout, labels, dateOrder, decimalMark, today: company.today, guardedText: !sheet.name, findings };
   for (const row of undated) {
-    if (row === table.body.at(-1) && sumsColumns(row, entries, rules)) findings.leaveOut(row.number);
+    const couldBeTotal = row === table.body.at(-1) && cellOf(row, layout.category) === '';
+    if (couldBeTotal && sumsColumns(row, entries, rules)) findings.leaveOut(row.number);
     else findings.problem(row.number, undatedProblem(row, layout));
   }
   return { labels: labels.all, newCategories, days: readDays(entries, rules) };

@@ -1,0 +1,19 @@
+import { isSalesMeaning } from '@insights/domain/schemas/spreadsheets';
+import { isNumber } from './amounts';
+import { namesOf, type Column } from './columns';
+import type { Findings } from './findings';
+
+const NOT_MONEY = /^(?:year|month|week|day|hour|qty|quantity|id|#|(?:s[lr]?|bill|invoice)?[. ]*no\.?)$/i;
+
+function holdsAmounts({ heading, match, values }: Column): boolean {
+  const isComputed = match.exact === 'ignore';
+  return !isComputed && !NOT_MONEY.test(heading) && values.filter(isNumber).length > values.length / 2;
+}
+
+/** A day that came in without some of its amounts could be mended only by hand, so the owner is asked first. */
+export function askAboutUnplacedColumns(columns: Column[], headingRow: number, findings: Findings): void {
+  const unplaced = columns.filter((column) => column.meaning === 'ignore' && !column.chosen && holdsAmounts(column));
+  if (unplaced.length === 0) return;
+  const message = `The amounts under ${namesOf(unplaced)} match no category or cost. Choose what they are, or leave them out.`;
+  findings.ask('leaveOut', headingRow, message, { optional: columns.some(({ meaning }) => isSalesMeaning(meaning)) });
+}
