@@ -160,3 +160,49 @@ test('figures that reach an untouched editor in the background are shown before 
   await button(page, 'Close record').click();
   await expect(dayRow(page, 'Sat, 9 May, Closed, ₹300')).toBeVisible();
 });
+
+test('closing several days asks about one that looks like a slip', async ({ owner, company, openApp }) => {
+  const clerk = await company.addMember('entry');
+  for (const friday of ['04-17', '04-24', '05-01']) await company.close(`2026-${friday}`, 800);
+  await submitted(company, clerk, '2026-05-07', 700);
+  await submitted(company, clerk, '2026-05-08', 8000);
+  const statusOfFriday = async () => (await owner.ok('GET', company.dayPath('2026-05-08'))).status;
+  const page = await openApp(owner, { company, path: '/app/review' });
+  await text(page, '1 unusual line').waitFor();
+  await button(page, 'Tick all').click();
+  await button(page, 'Close 2 days').click();
+  await expect(shown(page, 'row Fri, 8 May')).toContainText('₹8,000');
+  await inspectScreen(page, 'review-unusual');
+  await button(page, 'Close only the 1 other day').click();
+  await button(page, 'Done').click();
+  expect([await historyOf(company, owner, '2026-05-07'), await statusOfFriday()]).toEqual([
+    ['saved', 'submitted', 'closed'],
+    'draft',
+  ]);
+
+  await button(page, 'Tick all').click();
+  await button(page, 'Close 1 day').click();
+  await button(page, 'Close anyway').click();
+  await expect.poll(statusOfFriday).toBe('closed');
+});
+
+test("a clerk takes the owner's correction into a half-typed day, and keeps the rest", async ({
+  owner,
+  company,
+  openApp,
+}) => {
+  const clerk = await company.addMember('entry');
+  await company.save('2026-05-08', 333_330, clerk);
+  const page = await openApp(clerk, { company, path: '/app/day/2026-05-08' });
+  await fillDay(page, { Wholesale: 50, Note: 'Late bill' });
+  await company.save('2026-05-08', 33_333);
+  await restart(page);
+  await expect(shown(page, 'change Retail')).toContainText('₹3,33,330 → ₹33,333');
+  await inspectScreen(page, 'editor-changed');
+  await button(page, 'Use their changes').click();
+  await expect(text(page, 'while you were typing')).toHaveCount(0);
+  await button(page, 'Save draft').click();
+  await expect
+    .poll(() => owner.ok('GET', company.dayPath('2026-05-08')))
+    .toMatchObject({ salesByCategory: { Retail: 33_333, Wholesale: 50 }, note: 'Late bill' });
+});

@@ -77,6 +77,12 @@ export function addMonths(month: Month, count: number): Month {
   return monthOf(toDay(addMonthsToDate(toDate(firstDayOf(month)), count)));
 }
 
+export function eachMonth({ from, to }: DayRange): Month[] {
+  const months: Month[] = [];
+  for (let month = monthOf(from); month <= monthOf(to); month = addMonths(month, 1)) months.push(month);
+  return months;
+}
+
 /** The same date a year before; a month's last day maps to that month's last day. */
 export function yearEarlier(day: Day): Day {
   const date = toDate(day);

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { CloseResults } from '@/components/records/review/CloseResults';
+import { CloseTicked } from '@/components/records/review/CloseTicked';
 import { ReviewRow } from '@/components/records/review/ReviewRow';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
@@ -66,12 +67,7 @@ export function ReviewScreen(): ReactNode {
       {first && (
         <Footer>
           {batch.ticked.length > 0 ? (
-            <Button
-              size="large"
-              label={`Close ${counted(batch.ticked.length, 'day')}`}
-              busy={batch.closing}
-              onPress={() => void batch.closeTicked()}
-            />
+            <CloseTicked ticked={batch.ticked} busy={batch.closing} onClose={(days) => void batch.close(days)} />
           ) : (
             <Button
               size="large"

@@ -36,7 +36,8 @@ export function Comparison({ company, columns }: { company: Ledger; columns: [Co
           heading,
           text: figures ? formatMoney(index === 0 ? from : to, company.currency) : 'None',
         }));
-        const weight = (second ? from !== to : line.isTotal) ? 'font-semibold text-ink' : undefined;
+        const ink = line.isTotal ? 'text-ink' : 'text-warning-ink';
+        const weight = (second ? from !== to : line.isTotal) && ['font-semibold', ink];
         return (
           <View
             key={line.key}

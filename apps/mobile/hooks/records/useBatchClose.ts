@@ -14,7 +14,7 @@ interface BatchClose {
   toggle: (record: DailyRecord) => void;
   toggleAll: () => void;
   closing: boolean;
-  closeTicked: () => Promise<void>;
+  close: (days: DailyRecord[]) => Promise<void>;
   results: CloseResult[] | null;
   dismissResults: () => void;
 }
@@ -41,9 +41,9 @@ export function useBatchClose(companyId: string, waiting: readonly DailyRecord[]
       setSeen(seenByDate.has(record.date) ? ticked.filter(({ date }) => date !== record.date) : [...ticked, record]),
     toggleAll: () => setSeen(allTicked ? [] : closable.map((record) => seenByDate.get(record.date) ?? record)),
     closing,
-    async closeTicked() {
+    async close(days) {
       setClosing(true);
-      const outcome = await closeAll(ticked);
+      const outcome = await closeAll(days);
       setResults(outcome);
       // A day that only lacked a connection stays ticked for the next try.
       setSeen(outcome.filter(({ failure }) => failure && !failure.changedTo).map((result) => result.seen));

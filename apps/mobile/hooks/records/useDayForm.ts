@@ -3,7 +3,7 @@ import type { DecimalMark } from '@insights/domain/money-parse';
 import type { Company } from '@insights/domain/schemas/companies';
 import type { FormikProps } from 'formik';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { fitToCompany, formOf, sameText } from '@/lib/records/day-form';
+import { fitToCompany, formOf, sameText, withChanges } from '@/lib/records/day-form';
 import { copyOnShow, type DayState } from '@/lib/draft-queue/day-state';
 import { dayKey, type DayCopy, type DayForm } from '@/lib/draft-queue/formats';
 import { deviceDecimalMark } from '@/lib/device/locale';
@@ -25,6 +25,8 @@ export interface DayFormState {
   change: ChangeForm;
   enterAgain: (figures: Figures, replaces: string[]) => void;
   discard: () => void;
+  /** Puts in the form what someone else has changed since typing began. */
+  takeChanges: () => void;
   /** Makes what is typed an edit of the day as it stands now. */
   acceptShown: () => void;
 }
@@ -77,6 +79,10 @@ export function useDayForm(company: Company, day: DayState): DayFormState {
     change,
     enterAgain: (figures, replaces) => change(() => ({ ...formOf(figures, company, mark), replaces })),
     discard: () => change(() => untouched),
-    acceptShown: () => typed.restart(key, shown),
+    takeChanges: () => change((values) => withChanges(values, untouched, formOf(shown.figures, company, mark))),
+    acceptShown() {
+      if (sameText(currentValues(), formOf(shown.figures, company, mark))) typed.drop(key);
+      else typed.restart(key, shown);
+    },
   };
 }

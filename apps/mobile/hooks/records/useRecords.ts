@@ -1,4 +1,4 @@
-import { addMonths, monthOf, type Day, type Month } from '@insights/domain/calendar';
+import { eachMonth, monthOf, type Day, type Month } from '@insights/domain/calendar';
 import { withCurrentNames } from '@insights/domain/day-lines';
 import type { Company } from '@insights/domain/schemas/companies';
 import { historySchema, recordListSchema, type DailyRecord, type HistoryEntry } from '@insights/domain/schemas/records';
@@ -23,13 +23,12 @@ export function useMonthRecords(companyId: string, month: Month, freshness?: Fre
   return useQuery({ ...monthQuery(companyId, month), ...freshness });
 }
 
-/** The records of the weeks before a date, oldest first, as far as they can be had. */
-export function usePastDays(company: Company, date: Day): DailyRecord[] {
-  const { from, to } = lookBack(date);
-  const firstMonth = monthOf(company.firstRecordDate ?? date);
-  const months: Month[] = [];
-  for (let month = monthOf(from); month <= monthOf(to); month = addMonths(month, 1))
-    if (month >= firstMonth) months.push(month);
+/** The records of the weeks before each of some dates, oldest first, as far as they can be had. */
+export function usePastDays(company: Company, ...dates: Day[]): DailyRecord[] {
+  const ranges = [...dates].sort().map(lookBack);
+  const [from, to] = [ranges[0]?.from ?? '', ranges.at(-1)?.to ?? ''];
+  const firstMonth = monthOf(company.firstRecordDate ?? to);
+  const months = [...new Set(ranges.flatMap(eachMonth))].filter((month) => month >= firstMonth);
 
   const combine = useCallback(
     (queries: RecordsQuery[]) =>

@@ -51,6 +51,21 @@ export function formOf(figures: Figures | null, company: CategoryNames, mark: De
   return fitToCompany(form, company);
 }
 
+/** Takes into a form each field that changed between two copies of its day, and keeps the rest as typed. */
+export function withChanges(form: DayForm, before: DayForm, after: DayForm): DayForm {
+  const pick = (textIn: (copy: DayForm) => string): string => textIn(textIn(before) === textIn(after) ? form : after);
+  const categories = new Set([...form.sales, ...after.sales].map(({ category }) => category));
+  return {
+    ...form,
+    sales: [...categories].map((category) => ({
+      category,
+      text: pick(({ sales }) => sales.find((field) => field.category === category)?.text ?? ''),
+    })),
+    ...mapAmounts((field) => pick((copy) => copy[field])),
+    note: pick(({ note }) => note),
+  };
+}
+
 export function sameText(a: DayForm, b: DayForm): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }

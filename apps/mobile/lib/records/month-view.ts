@@ -1,6 +1,7 @@
 import type { Day } from '@insights/domain/calendar';
 import { grossSalesOf, mapAmounts, totalsFrom, type Totals } from '@insights/domain/figures';
 import { sum, type Money } from '@insights/domain/money';
+import { formatMoney } from '@insights/domain/money-format';
 import type { DailyRecord } from '@insights/domain/schemas/records';
 import { copyOnShow, latestSave, statusOf, type DayState, type DayStatus } from '../draft-queue/day-state';
 
@@ -25,9 +26,11 @@ export function salesOnRow(day: DayState): Money | null {
 
 const PENDING_CAPTIONS = { save: 'Saved on this phone', submit: 'Submitted on this phone', delete: 'To be deleted' };
 
-export function captionOnRow({ record, pending, refused }: DayState): string {
+export function captionOnRow({ record, pending, refused }: DayState, currency: string): string {
   const waiting = pending.at(-1);
   if (waiting) return PENDING_CAPTIONS[waiting.kind];
+  if (refused.length > 0 && record?.status === 'closed')
+    return `Already closed at ${formatMoney(grossSalesOf(record), currency)}`;
   if (refused[0]?.refusal) return refused[0].refusal.message;
   if (!record) return '';
   if (record.status === 'draft' && record.sentBackNote !== null) return `Sent back: ${record.sentBackNote}`;

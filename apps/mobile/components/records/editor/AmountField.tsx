@@ -2,13 +2,17 @@ import { currencySign, formatMoney } from '@insights/domain/money-format';
 import { parseAmount, type DecimalMark } from '@insights/domain/money-parse';
 import { isFarAbove, type Norm } from '@insights/domain/usual';
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
-import { Amount, TABULAR_FIGURES } from '@/components/ui/Amount';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
+import { fittingSize } from '@/lib/fitting-size';
 
 /** A longer label would wrap in half a row, and its field would sit lower than its neighbour. */
 const LONGEST_PAIRED_LABEL = 18;
+const FIELD_TEXT_SIZE = 16;
+/** The form's gutter, half the gap between two fields, and a field's own borders and padding. */
+const FIELD_INSETS = 20 + 6 + 26;
 
 /** Shared by all of a form's amount fields, and the same from one keystroke to the next. */
 export interface FieldWiring {
@@ -25,10 +29,22 @@ interface AmountFieldProps {
   /** The field that Next moves to. */
   next: string;
   norm: Norm | undefined;
+  hint?: string;
   warning?: string;
   /** This field has stopped a save. */
   blocksSave: boolean;
   wiring: FieldWiring;
+}
+
+/** Small enough for half a row, so that no digit is cut. */
+function GroupedAmount({ figure }: { figure: string }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = Math.min(FIELD_TEXT_SIZE * fontScale, fittingSize(figure, width / 2 - FIELD_INSETS, fontScale));
+  return (
+    <Text allowFontScaling={false} style={{ ...TABULAR_FIGURES, fontSize, lineHeight: fontSize * 1.5 }}>
+      {figure}
+    </Text>
+  );
 }
 
 export const AmountField = memo(function AmountField(props: AmountFieldProps): ReactNode {
@@ -50,12 +66,10 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps): R
         label={label}
         prefix={currencySign(currency)}
         placeholder="0"
-        atRest={
-          parsed.ok &&
-          text !== '' && <Amount variant="body" numberOfLines={1} amount={parsed.amount} currency={currency} />
-        }
+        atRest={parsed.ok && text !== '' && <GroupedAmount figure={formatMoney(parsed.amount, currency)} />}
         value={text}
         error={error}
+        hint={props.hint}
         keyboardType="decimal-pad"
         // iOS's decimal keypad has no return key, and this gives it a bar with one.
         returnKeyType="next"

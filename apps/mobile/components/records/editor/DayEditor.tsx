@@ -54,6 +54,10 @@ export function DayEditor({ day, today, reenter, connectionNotice }: DayEditorPr
     [company.currency, mark, inputs, change],
   );
 
+  const takeChanges = (): void => {
+    form.takeChanges();
+    actions.acceptChange();
+  };
   const buttonFor = (intent: Exclude<Intent, 'remove'>) => ({
     label: BUTTON_LABELS[intent],
     busy: actions.busy === intent,
@@ -79,10 +83,10 @@ export function DayEditor({ day, today, reenter, connectionNotice }: DayEditorPr
       onSubmit={actions.carryOut}
     >
       <FormBody footer={footer}>
+        {actions.busy === null && <ChangedMeanwhile company={company} day={day} form={form} onTake={takeChanges} />}
         {connectionNotice}
         <DraftNotices day={day} />
         <RestoredNotice form={form} />
-        {actions.busy === null && <ChangedMeanwhile company={company} day={day} form={form} />}
         <Reentry day={day} form={form} atOnce={reenter} />
         <FieldGroup title="Sales" shortcut={<NoTrading isToday={day.date === today} change={change} />}>
           <AmountFields group="sales" company={company} past={past} wiring={wiring} />

@@ -87,6 +87,7 @@ export function AmountFields({ group, company, past, wiring }: FieldsProps & { g
         text={text}
         next={fields[from + index + 1]?.name ?? NOTE}
         norm={norms.get(line.key)}
+        hint={name === 'returns' ? 'Taken off the sales' : undefined}
         warning={name === 'returns' && returnsExceedSales ? 'Returns are more than the sales.' : undefined}
         blocksSave={name === unreadable}
         wiring={wiring}

@@ -1,5 +1,6 @@
 import type { Company } from '@insights/domain/schemas/companies';
 import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -39,10 +40,11 @@ interface ChangedMeanwhileProps {
   company: Company;
   day: DayState;
   form: DayFormState;
+  onTake: () => void;
 }
 
 /** Someone else has saved or deleted the day since typing began. */
-export function ChangedMeanwhile({ company, day, form: { start, shown } }: ChangedMeanwhileProps): ReactNode {
+export function ChangedMeanwhile({ company, day, form: { start, shown }, onTake }: ChangedMeanwhileProps): ReactNode {
   if (sameCopy(start.figures, shown.figures, company)) return null;
   return (
     <Card role="status" className="gap-2 border-warning-ink">
@@ -53,6 +55,7 @@ export function ChangedMeanwhile({ company, day, form: { start, shown } }: Chang
       </Text>
       <Changes company={company} from={start.figures} to={shown.figures} />
       <Text variant="caption">Saving puts your figures in its place. The other copy stays in the history.</Text>
+      {day.record && <Button look="tinted" size="small" label="Use their changes" onPress={onTake} />}
     </Card>
   );
 }

@@ -32,13 +32,14 @@ interface RowsProps {
 
 /** Keyed by place, so that another month refills the rows in place of building new ones. */
 function Rows({ days, today, onOpen }: RowsProps): ReactNode {
+  const { currency } = useActiveCompany();
   return days.map((day, place) => (
     <DayRow
       key={place}
       date={day.date}
       status={statusOf(day)}
       sales={salesOnRow(day)}
-      caption={captionOnRow(day)}
+      caption={captionOnRow(day, currency)}
       isToday={day.date === today}
       onOpen={onOpen}
     />
