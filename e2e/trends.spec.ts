@@ -240,3 +240,39 @@ test('with no cache a failure offers a retry, and with one every range opens off
   server.switches.offline = false;
   await expect(headline(page)).toHaveText('₹1,30,000');
 });
+
+test('an empty period leads to the last closed day', async ({ owner, company, openApp }) => {
+  await company.close('2019-10-08', 538);
+  await company.save('2026-05-09', 999);
+  const page = await openApp(owner, { company, path: TRENDS });
+  await expect(text(page, 'This period has 1 draft')).toBeVisible();
+  await inspectScreen(page, 'trends-empty');
+  await button(page, 'Last closed day: 8 Oct 2019').click();
+  await expect(headline(page)).toHaveText('₹538');
+  await expect(text(page, '9 Sep – 8 Oct 2019')).toBeVisible();
+});
+
+test('on a small phone, a day in crores and the chart fit one screen, and a gap moves nothing', async ({
+  server,
+  owner,
+  openApp,
+}) => {
+  const categories = Array.from({ length: 20 }, (_, slot) => `Counter ${slot + 1}`);
+  const company = await seedCompany(server, owner, { categories });
+  await company.close('2026-05-08', {
+    salesByCategory: Object.fromEntries(categories.map((name) => [name, 999_999.99])),
+  });
+  const page = await openApp(owner, { company, path: TRENDS, viewport: { width: 320, height: 640 } });
+  const plot = page.getByTestId('plot');
+  await showWeek(page);
+  await readout(page).evaluate((element) => element.scrollIntoView());
+  await tapDay(page, 'Fri');
+  await expect(legend(page, 'Other (15)')).toContainText('₹1,49,99,999.85');
+  for (const part of [button(page, 'Open record'), plot]) await expect(part).toBeInViewport({ ratio: 0.99 });
+  await inspectScreen(page, 'trends-narrow');
+
+  const place = await plot.boundingBox();
+  await tapDay(page, 'Sat');
+  await expect(headline(page)).toHaveText('No record');
+  expect(await plot.boundingBox()).toEqual(place);
+});

@@ -35,7 +35,8 @@ function TrendsBody({ asTable }: { asTable: boolean }): ReactNode {
   const slot = only?.slot ?? null;
 
   const figures = (period: TrendPeriod): ReactNode => {
-    if (closedAmounts(period.total.values).length === 0) return <NoClosedDays drafts={period.draftDates.length} />;
+    if (closedAmounts(period.total.values).length === 0)
+      return <NoClosedDays drafts={period.draftDates.length} lastClosed={stepped.lastClosed} />;
     if (asTable) return <TrendTable {...{ period, only, currency }} />;
     return (
       <>

@@ -6,6 +6,7 @@ export const CHART_HEIGHT = 220;
 export const AXIS_TEXT_SIZE = 11;
 export const AXIS_LETTER_WIDTH = 6.5;
 export const AXIS_GAP = 6;
+const SCALE_FOR_ZEROS: Money = 100_000;
 
 /** A chart's geometry: equal columns across, and amounts up from zero. */
 export interface Frame {
@@ -31,7 +32,7 @@ export interface Frame {
 const toTenth = (points: number): number => Math.round(points * 10) / 10;
 
 export function frameOf(width: number, columns: number, highest: Money, currency: string): Frame {
-  const ticks = amountTicks(highest);
+  const ticks = amountTicks(highest || SCALE_FOR_ZEROS);
   const ceiling = Math.max(...ticks);
   const longestTick = Math.max(...ticks.map((tick) => abbreviateMoney(tick, currency).length));
   const padding = { left: longestTick * AXIS_LETTER_WIDTH + AXIS_GAP * 1.5, right: 4, top: 10, bottom: 24 };

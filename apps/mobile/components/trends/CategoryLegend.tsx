@@ -6,20 +6,22 @@ import { KEY_WIDTH } from '@/components/charts/StrokeKey';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import type { LineKey } from '@/store/trend-choices';
 import type { Drawing } from './drawing';
-import { LegendEntry } from './LegendEntry';
+import { LegendEntry, type EntryShape } from './LegendEntry';
 
 const LETTER_WIDTH = 6.3;
 const SHARE = ' 99%';
 
-/** As many as hold the longest figure on one line. It goes by the period's, so that no day changes it. */
-function useColumns({ period, categories }: Drawing, currency: string): number {
+/** Two abreast while the longest figure fits. It goes by the period's figures, so that no day changes the height. */
+function useEntryShape({ period, categories }: Drawing, currency: string): EntryShape {
   const { fontScale } = useWindowDimensions();
   const width = useChartWidth();
-  if (period.categories.length === 1) return 1;
+  if (period.categories.length === 1) return 'wide';
   const largest = Math.max(...categories.map(({ values }) => totalOf(values)), 0);
   const withHundredths = period.total.values.some((amount) => amount !== null && amount % 100 !== 0);
-  const longest = formatMoney(largest - (largest % 100) + Number(withHundredths), currency) + SHARE;
-  return width / 2 >= KEY_WIDTH + longest.length * LETTER_WIDTH * fontScale ? 2 : 1;
+  const longest = formatMoney(largest - (largest % 100) + Number(withHundredths), currency);
+  const fits = (text: string): boolean => width / 2 >= KEY_WIDTH + text.length * LETTER_WIDTH * fontScale;
+  if (fits(longest + SHARE)) return 'half';
+  return fits(longest) ? 'halfWithShareBelow' : 'wide';
 }
 
 interface CategoryLegendProps {
@@ -32,19 +34,19 @@ interface CategoryLegendProps {
 
 /** The legend is also the readout of each category: the period's amount and share, or the cursor's day's. */
 export function CategoryLegend({ drawing, bars, hiddenLines, currency, onToggle }: CategoryLegendProps): ReactNode {
-  const halfWidth = useColumns(drawing, currency) === 2;
+  const shape = useEntryShape(drawing, currency);
   return (
     <View className="flex-row flex-wrap">
       {drawing.categories.map(({ key, label, stroke }) => (
         <LegendEntry
           key={key}
           line={key}
-          {...{ label, bars, halfWidth }}
+          {...{ label, bars, shape }}
           {...stroke}
           {...(drawing.total && { struck: hiddenLines.includes(key), onToggle })}
         />
       ))}
-      {drawing.isolated && <LegendEntry line="total" label="Total sales" halfWidth={halfWidth} />}
+      {drawing.isolated && <LegendEntry line="total" label="Total sales" shape={shape} />}
     </View>
   );
 }

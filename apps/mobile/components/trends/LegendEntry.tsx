@@ -28,27 +28,30 @@ function LineAmount({ line }: { line: LineKey }): string {
   return amount === null ? '–' : formatMoney(amount, currency);
 }
 
-function LineShare({ line }: { line: LineKey }): string | null {
+/** A day without a share leaves a no-break space, which keeps a line of its own at its height. */
+function LineShare({ line, before = '' }: { line: LineKey; before?: string }): string {
   const { amount, whole } = useFigures(line);
-  return amount === null || whole === null ? null : ` ${shareLabel(amount, whole)}`;
+  return before + ((amount !== null && whole !== null && shareLabel(amount, whole)) || '\u00a0');
 }
+
+export type EntryShape = 'half' | 'halfWithShareBelow' | 'wide';
 
 interface LegendEntryProps extends Partial<Stroke> {
   line: LineKey;
   label: string;
   bars?: boolean;
   struck?: boolean;
-  halfWidth: boolean;
+  shape: EntryShape;
   /** Missing where the line cannot be hidden. */
   onToggle?: (key: LineKey) => void;
 }
 
 /** A line's key, name and figures. Its props are plain values, which a change of range leaves as they are. */
 export const LegendEntry = memo(function LegendEntry(props: LegendEntryProps): ReactNode {
-  const { line, label, bars, struck = false, halfWidth, onToggle, colour, width = 0, marker } = props;
+  const { line, label, bars, struck = false, shape, onToggle, colour, width = 0, marker } = props;
   const cell = {
     testID: `legend ${label}`,
-    className: classes('flex-row gap-1 py-1.5', halfWidth ? 'w-1/2' : 'w-full'),
+    className: classes('flex-row gap-1 py-1.5', shape === 'wide' ? 'w-full' : 'w-1/2'),
   };
   const content = (
     <>
@@ -56,15 +59,20 @@ export const LegendEntry = memo(function LegendEntry(props: LegendEntryProps): R
         {colour !== undefined && (bars ? <BarKey colour={colour} /> : <StrokeKey {...{ colour, width, marker }} />)}
       </View>
       <View className="flex-1">
-        <Text variant="caption" className={classes('pr-1', struck && 'line-through')}>
+        <Text variant="caption" className={classes('pr-2', struck && 'line-through')}>
           {label}
         </Text>
         <Text variant="caption" numberOfLines={1} style={TABULAR_FIGURES}>
           <Text variant="caption" className="font-semibold text-ink">
             <LineAmount line={line} />
           </Text>
-          <LineShare line={line} />
+          {shape !== 'halfWithShareBelow' && <LineShare line={line} before=" " />}
         </Text>
+        {shape === 'halfWithShareBelow' && (
+          <Text variant="caption" style={TABULAR_FIGURES}>
+            <LineShare line={line} />
+          </Text>
+        )}
       </View>
     </>
   );

@@ -91,7 +91,13 @@ export function TrendChart({
       </LegendContext>
       <DaySlider summary={summary} days={dates.length} picked={picked} onDay={moveTo}>
         <TrendPlot frame={frame} dates={dates} marks={marks} />
-        {day !== null && <ColumnCursor frame={frame} column={day} points={pointsOn(marks, day)} />}
+        {day !== null && (
+          <ColumnCursor
+            frame={frame}
+            column={day}
+            points={period.total.values[day] === null ? [] : pointsOn(marks, day)}
+          />
+        )}
         {isDrawn && <TouchLayer frame={frame} onColumn={moveTo} />}
       </DaySlider>
       <GuideLegend {...legend} />

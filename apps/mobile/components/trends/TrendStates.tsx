@@ -1,9 +1,12 @@
+import { dayLabel } from '@insights/domain/date-labels';
 import { counted } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
+import type { SteppedPeriod } from '@/hooks/trends/useTrendPeriod';
 
 export function TrendSkeleton(): ReactNode {
   return (
@@ -16,7 +19,10 @@ export function TrendSkeleton(): ReactNode {
   );
 }
 
-export function NoClosedDays({ drafts }: { drafts: number }): ReactNode {
+export function NoClosedDays({
+  drafts,
+  lastClosed,
+}: { drafts: number } & Pick<SteppedPeriod, 'lastClosed'>): ReactNode {
   const navigation = useNavigation();
   const waiting = drafts > 0 ? ` This period has ${counted(drafts, 'draft')}.` : '';
   return (
@@ -28,6 +34,15 @@ export function NoClosedDays({ drafts }: { drafts: number }): ReactNode {
         label: 'See daily records',
         onPress: () => navigation.navigate('Home', { screen: 'Daily' }, { pop: true }),
       }}
-    />
+    >
+      {lastClosed && (
+        <Button
+          look="tinted"
+          label={`Last closed day: ${dayLabel(lastClosed.date)}`}
+          icon="history"
+          onPress={lastClosed.show}
+        />
+      )}
+    </StateMessage>
   );
 }

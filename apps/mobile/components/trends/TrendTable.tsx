@@ -10,6 +10,7 @@ import { Animated, FlatList, Platform, useWindowDimensions, View } from 'react-n
 import { TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColours } from '@/hooks/useColours';
@@ -70,13 +71,14 @@ interface TrendTableProps {
 export function TrendTable({ period, only, currency }: TrendTableProps): ReactNode {
   const navigation = useNavigation();
   const colours = useColours();
-  const { fontScale } = useWindowDimensions();
+  const { width: screenWidth, fontScale } = useWindowDimensions();
   const [scrolled] = useState(() => new Animated.Value(0));
   const columns = useMemo(
     () => seriesOf(period, only, colours).map(({ label, values }) => columnOf(label, values, currency, fontScale)),
     [period, only, colours, currency, fontScale],
   );
   const pinned = { scrolled, width: DATE_WIDTH * fontScale };
+  const overflows = columns.reduce((total, { width }) => total + width, pinned.width) > screenWidth;
 
   const renderDay = ({ item: day }: { item: number }): ReactElement => {
     const date = period.dates[day] as Day;
@@ -144,6 +146,12 @@ export function TrendTable({ period, only, currency }: TrendTableProps): ReactNo
           />
         </View>
       </Animated.ScrollView>
+      {overflows && (
+        <View aria-hidden className="flex-row items-center justify-end gap-1 border-t border-line px-3 py-1.5">
+          <Text variant="caption">Swipe for more columns</Text>
+          <Icon name="east" size={14} />
+        </View>
+      )}
     </Card>
   );
 }

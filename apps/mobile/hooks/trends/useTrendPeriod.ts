@@ -17,6 +17,8 @@ export interface SteppedPeriod {
   stepBack?: () => void;
   stepOn?: () => void;
   backToToday: () => void;
+  /** Set while the company's last closed day is before the period. */
+  lastClosed?: { date: Day; show: () => void };
 }
 
 /** The period on show, which starts as the latest and steps back as far as the company's first record. */
@@ -36,6 +38,7 @@ export function useTrendPeriod(company: Company, { span, comparison }: TrendChoi
   const asked = end ? lastDays(span, end) : range;
   const nextEnd = addDays(asked.to, span);
   const hasEarlier = company.firstRecordDate !== null && company.firstRecordDate < asked.from;
+  const { lastClosedDate: date } = company;
   return {
     query,
     period,
@@ -43,5 +46,6 @@ export function useTrendPeriod(company: Company, { span, comparison }: TrendChoi
     stepBack: hasEarlier ? () => setEnd(addDays(asked.from, -1)) : undefined,
     stepOn: end ? () => setEnd(addDays(nextEnd, span) > today ? undefined : nextEnd) : undefined,
     backToToday,
+    lastClosed: date && date < asked.from ? { date, show: () => setEnd(date) } : undefined,
   };
 }

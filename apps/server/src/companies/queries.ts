@@ -16,6 +16,7 @@ export async function listCompanies(db: Db, userId: string, onlyId?: string): Pr
       const records = eb.selectFrom('records').whereRef('records.companyId', '=', 'companies.id');
       return [
         records.select('date').orderBy('date').limit(1).as('firstRecordDate'),
+        records.select('date').where('status', '=', 'closed').orderBy('date', 'desc').limit(1).as('lastClosedDate'),
         records.select(eb.fn.countAll<number>().as('count')).where('submittedAt', 'is not', null).as('submitted'),
       ];
     })
@@ -36,6 +37,7 @@ export async function listCompanies(db: Db, userId: string, onlyId?: string): Pr
     timeZone: row.timeZone,
     ...categoryNamesOf(categoriesOf(row)),
     firstRecordDate: row.firstRecordDate,
+    lastClosedDate: row.lastClosedDate,
     hasConnectorSecret: row.connectorSecretHash !== null,
     lastSyncAt: toInstantOrNull(row.lastSyncAt),
     createdAt: toInstant(row.createdAt),

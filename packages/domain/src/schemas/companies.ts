@@ -63,6 +63,7 @@ export const companySchema = z.object({
   removedCategories: z.array(z.string()),
   formerCategoryNames: z.array(z.object({ former: z.string(), current: z.string() })),
   firstRecordDate: daySchema.nullable(),
+  lastClosedDate: daySchema.nullable(),
   hasConnectorSecret: z.boolean(),
   lastSyncAt: instantSchema.nullable(),
   createdAt: instantSchema,
