@@ -5,11 +5,14 @@ import { problemOf } from './api-error';
 /** The toasts just hidden are gone by then. */
 const SHOW_AFTER_MS = 100;
 
+let nextToast: ReturnType<typeof setTimeout> | undefined;
+
 function show(message: string, type: 'success' | 'danger'): void {
   // The screen answers the tap first.
   setTimeout(() => {
     Toast.hideAll();
-    setTimeout(() => Toast.show(message, { type }), SHOW_AFTER_MS);
+    clearTimeout(nextToast);
+    nextToast = setTimeout(() => Toast.show(message, { type }), SHOW_AFTER_MS);
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
