@@ -126,6 +126,23 @@ test('a corrupt cache leaves unsent drafts whole, and a month never seen can be 
   expect((await owner.ok('GET', company.dayPath('2026-04-30'))).salesByCategory).toEqual({ Retail: 430 });
 });
 
+test('a cache that reads but cannot be drawn is rebuilt, and typing is kept', async ({ owner, company, openApp }) => {
+  await company.close('2026-05-03', 1500);
+  const page = await openApp(owner, { company, path: '/app/day/2026-05-09' });
+  await fillDay(page, { Retail: 430 });
+  await button(page, 'Close').click();
+  await expect(kpi(page, 'MTD sales')).toContainText('₹1,500');
+  await page.addInitScript(() => {
+    for (const [key, value] of Object.entries(localStorage)) localStorage.setItem(key, value.replace('mtdSales', 'x'));
+  });
+  await restart(page);
+  await expect(text(page, 'This screen could not be shown')).toBeVisible();
+  await inspectScreen(page, 'fault');
+  await button(page, 'Start again').click();
+  await expect(kpi(page, 'MTD sales')).toContainText('₹1,500');
+  await expect(text(page, '1 day begun and not saved')).toBeVisible();
+});
+
 test('a refused write says so and keeps the user in place; after revoking, the figures stay readable', async ({
   server,
   owner,

@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import * as z from 'zod';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeProviders } from '@/components/ui/ThemeProviders';
@@ -10,6 +11,7 @@ import { useSession } from '@/store/session';
 import { NameScreen } from './access/NameScreen';
 import { PinSetupScreen } from './access/PinSetupScreen';
 import { SignInScreen } from './access/SignInScreen';
+import { FaultScreen } from './FaultScreen';
 import { UserScope } from './UserScope';
 
 // Compiling parsers needs eval, which the web app's content policy forbids and a phone's engine does slowly.
@@ -25,7 +27,11 @@ function CurrentStep(): ReactNode {
   if (!user) return <SignInScreen />;
   if (user.needsName) return <NameScreen />;
   if (!hasPin) return <PinSetupScreen userId={user.id} />;
-  return <UserScope key={user.id} user={user} />;
+  return (
+    <ErrorBoundary key={user.id} FallbackComponent={FaultScreen}>
+      <UserScope user={user} />
+    </ErrorBoundary>
+  );
 }
 
 /** At a cold start this mounts after the dark unlock screen, and so would overrule it. */
