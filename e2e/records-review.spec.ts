@@ -173,7 +173,7 @@ test('closing several days asks about one that looks like a slip', async ({ owne
   await button(page, 'Close 2 days').click();
   await expect(shown(page, 'row Fri, 8 May')).toContainText('₹8,000');
   await inspectScreen(page, 'review-unusual');
-  await button(page, 'Close only the 1 other day').click();
+  await button(page, 'Close only the rest').click();
   await button(page, 'Done').click();
   expect([await historyOf(company, owner, '2026-05-07'), await statusOfFriday()]).toEqual([
     ['saved', 'submitted', 'closed'],

@@ -17,7 +17,7 @@ function useEntryShape({ period, categories }: Drawing, currency: string): Entry
   const width = useChartWidth();
   if (period.categories.length === 1) return 'wide';
   const largest = Math.max(...categories.map(({ values }) => totalOf(values)), 0);
-  const withHundredths = period.total.values.some((amount) => amount !== null && amount % 100 !== 0);
+  const withHundredths = categories.some(({ values }) => values.some((amount) => amount && amount % 100));
   const longest = formatMoney(largest - (largest % 100) + Number(withHundredths), currency);
   const fits = (text: string): boolean => width / 2 >= KEY_WIDTH + text.length * LETTER_WIDTH * fontScale;
   if (fits(longest + SHARE)) return 'half';

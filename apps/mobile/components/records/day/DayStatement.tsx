@@ -72,8 +72,10 @@ export function DayStatement({ record }: { record: DailyRecord }): ReactNode {
             strong={line.isTotal}
             divided={index > 0 && (line.isTotal || rows[index - 1]?.line.isTotal)}
           >
-            {odd && <Badge tone="warning" {...ODD_BADGES[odd]} />}
-            <Amount variant={line.isTotal ? 'strong' : 'body'} amount={amount} currency={currency} />
+            <View className="items-end gap-1">
+              {odd && <Badge tone="warning" {...ODD_BADGES[odd]} />}
+              <Amount variant={line.isTotal ? 'strong' : 'body'} amount={amount} currency={currency} />
+            </View>
           </ValueRow>
         ))}
       </Card>

@@ -47,9 +47,7 @@ export function CloseTicked({ ticked, busy, onClose }: CloseTickedProps): ReactN
             ))}
           </View>
           <View className="gap-2">
-            {others.length > 0 && (
-              <Button label={`Close only the ${counted(others.length, 'other day')}`} onPress={() => close(others)} />
-            )}
+            {others.length > 0 && <Button label="Close only the rest" onPress={() => close(others)} />}
             <Button look="outline" label="Close anyway" onPress={() => close(ticked)} />
           </View>
         </Dialog>
