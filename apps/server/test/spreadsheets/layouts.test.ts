@@ -82,6 +82,7 @@ describe('a row a day', () => {
     expect(await problemsOf(register)).toEqual([
       expect.stringContaining('1: The amounts under "Cash Sale" and "UPI" '),
     ]);
+    expect((await read('Date,Retail,Event\n2026-04-01,0,Holiday\n2026-04-02,5,-')).questions).toEqual([]);
     expect(await daysOf(register, { leaveOut: true })).toEqual({ '2026-04-01': { returns: 10_000 } });
     expect(await read(register, { columns: [{ index: 2, meaning: 'sales:Retail' }] })).toMatchObject({
       problems: [],

@@ -15,7 +15,7 @@ import type { HeadingMatcher } from './headings';
 const MOST_LABELS = 200;
 const UNDONE = /^(?:cancell?ed|void(?:ed)?|deleted|रद्द)$/i;
 const OTHER_DEALING =
-  /^(?:purchases?|expenses?|(?:sales? |purchase )?return(?:s|ed)?|refund(?:s|ed)?|(?:credit|debit) note|payment|खरीद|खर्च|वापसी)$/i;
+  /^(?:purchases?|expenses?|(?:sales? |purchase )?return(?:s|ed)?|refund(?:s|ed)?|(?:credit|debit) note|खरीद|खर्च|वापसी)$/i;
 
 /** In a file with a row a sale: a name in the category column, or a mark that says that a row is no sale. */
 export interface Label {

@@ -7,7 +7,10 @@ const NOT_MONEY = /^(?:year|month|week|day|hour|qty|quantity|id|#|(?:s[lr]?|bill
 
 function holdsAmounts({ heading, match, values }: Column): boolean {
   const isComputed = match.exact === 'ignore';
-  return !isComputed && !NOT_MONEY.test(heading) && values.filter(isNumber).length > values.length / 2;
+  const amounts = values.filter(isNumber);
+  // Dashes and "holiday" read as nil, and leaving out nothing but those loses nothing.
+  const hasFigure = amounts.some((cell) => /\p{Nd}/u.test(String(cell)));
+  return !isComputed && !NOT_MONEY.test(heading) && hasFigure && amounts.length > values.length / 2;
 }
 
 /** A day that came in without some of its amounts could be mended only by hand, so the owner is asked first. */
