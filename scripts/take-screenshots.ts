@@ -20,8 +20,9 @@ await buildIfStale();
 await withDemoServer(async (server) => {
   const owner = await server.signIn('owner@example.com');
   const { items } = await owner.ok('GET', '/companies');
+  const shop = items.find(({ name }: { name: string }) => name === 'Sample Supermart');
   const browser = await launchBrowser();
-  const page = await newPhone(browser, server.services.now(), deviceState(server.url, owner, items[0].id));
+  const page = await newPhone(browser, server.services.now(), deviceState(server.url, owner, shop.id));
   for (const [name, address] of Object.entries(SCREENS)) {
     await page.goto(server.url + address);
     await typePin(page);
