@@ -67,7 +67,8 @@ async function startTarget(engine: Engine) {
       ...{ version, baseVersion: version, saveId: undefined, updatedAt: new Date().toISOString() },
       ...{ currency: 'INR', timeZone: 'Asia/Kolkata', companyNames: ['Sample Traders'] },
       ...{ salesByCategory: { Retail: 10 }, renameCategories: { Wholesale: 'Trade' } },
-      ...{ commit: 'true', round: 'true', addUp: 'true', sheet: undefined, columns: '[]', labels: '[]' },
+      ...{ commit: 'true', round: 'true', addUp: 'true', dateAbove: 'true', leaveOut: 'true' },
+      ...{ sheet: undefined, columns: '[]', labels: '[]' },
     });
     const isUpload = route.path.endsWith('/import');
     if (isUpload) good.body = Buffer.from('Date,Retail,Returns,Note\n2020-06-01,"1,200.50",3,Rain\n');
