@@ -77,7 +77,7 @@ function readRows(sheet: Sheet, table: Table, columns: Column[], layout: Layout,
       table.headingRow,
       `A company has at most ${MAX_ACTIVE_CATEGORIES} categories. Add fewer new ones.`,
     );
-  if (!layout.category) askAboutUnplacedColumns(columns, table.headingRow, findings);
+  if (!layout.category) askAboutUnplacedColumns(layout, table.headingRow, findings);
   if (entries.length === 0) findings.problem(table.headingRow, 'No row has both a date and an amount.');
 
   const dateOrder = settleDateOrder(entries, layout, query.dateOrder, findings);
