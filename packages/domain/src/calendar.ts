@@ -2,6 +2,7 @@ import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
@@ -30,7 +31,9 @@ function toDay(date: Date): Day {
 }
 
 export function isDay(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && text >= EARLIEST_DAY && toDay(toDate(text)) === text;
+  const dayOfMonth = /^\d{4}-(?:0[1-9]|1[0-2])-(\d\d)$/.exec(text)?.[1];
+  // A day that its month lacks runs over into another month, under another number.
+  return text >= EARLIEST_DAY && toDate(text).getDate() === Number(dayOfMonth);
 }
 
 export function isMonth(text: string): boolean {
@@ -45,9 +48,16 @@ export function countDays({ from, to }: DayRange): number {
   return Math.max(0, differenceInCalendarDays(toDate(to), toDate(from)) + 1);
 }
 
+const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
+
 export function eachDay(range: DayRange): Day[] {
-  const first = toDate(range.from);
-  return Array.from({ length: countDays(range) }, (_, offset) => toDay(addDaysToDate(first, offset)));
+  const days: Day[] = [];
+  for (const month of eachMonth(range)) {
+    const length = getDaysInMonth(toDate(firstDayOf(month)));
+    days.push(...DAYS_OF_MONTH.slice(0, length).map((number) => `${month}-${number}`));
+  }
+  const skipped = toDate(range.from).getDate() - 1;
+  return days.slice(skipped, skipped + countDays(range));
 }
 
 /** The `count` days that end on `to`. */

@@ -47,6 +47,9 @@ export function buildTrend(range: DayRange, categories: readonly TrendCategory[]
     dates,
     total: sales.map((day) => (day ? sum(Object.values(day)) : null)),
     series,
-    draftDates: days.filter((day) => !day.closed).map((day) => day.date),
+    draftDates: days
+      .filter((day) => !day.closed)
+      .map((day) => day.date)
+      .sort(),
   };
 }

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { SetupError } from '../errors';
 import { createFirstTables } from './migrations/001-first-tables';
+import { createMonthTotals } from './migrations/002-month-totals';
 import type { Db, Engine } from './tables';
 
 /** Append only: a migration's version is its place here, from 1. */
-const MIGRATIONS = [createFirstTables];
+const MIGRATIONS = [createFirstTables, createMonthTotals];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

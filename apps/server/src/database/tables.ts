@@ -1,5 +1,5 @@
 import type { BalanceAmounts } from '@insights/domain/balance-sheet';
-import type { Day } from '@insights/domain/calendar';
+import type { Day, Month } from '@insights/domain/calendar';
 import type { Amounts } from '@insights/domain/figures';
 import type { Money } from '@insights/domain/money';
 import type { NotificationType } from '@insights/domain/notification-types';
@@ -67,6 +67,14 @@ export interface RecordRow extends Amounts {
   closedAt: Time | null;
   closedBy: string | null;
   reopenReason: string | null;
+}
+
+/** Written by the database's own triggers. A month whose days were all reopened stays, with no closed days. */
+export interface MonthTotalsRow extends Amounts {
+  companyId: string;
+  month: Month;
+  closedDays: number;
+  grossSales: Money;
 }
 
 export interface HistoryRow {
@@ -145,6 +153,7 @@ export interface Tables {
   companies: CompanyRow;
   memberships: { companyId: string; userId: string; role: Role; addedAt: Time };
   records: RecordRow;
+  monthTotals: MonthTotalsRow;
   recordHistory: HistoryRow;
   invites: InviteRow;
   inviteCompanies: { inviteId: string; companyId: string };

@@ -16,10 +16,6 @@ export interface NamedRecordRow extends RecordRow {
   closedByName: string | null;
 }
 
-export function salesBySlotOf({ sales }: Pick<RecordRow, 'sales'>): Record<number, Money> {
-  return JSON.parse(sales) as Record<number, Money>;
-}
-
 /** Refuses a name that is no category's, and two names for one category. */
 export function toStoredFigures(figures: Figures, categories: Category[]): StoredFigures {
   const find = categoryFinder(categories);
@@ -41,7 +37,7 @@ export function toStoredFigures(figures: Figures, categories: Category[]): Store
 
 /** Sales come back under today's names, in the company's order. */
 export function toFigures(stored: StoredFigures, categories: Category[]): Figures {
-  const bySlot = salesBySlotOf(stored);
+  const bySlot = JSON.parse(stored.sales) as Record<number, Money>;
   const named = categories.filter(({ slot }) => slot in bySlot).map(({ name, slot }) => [name, bySlot[slot]]);
   // A category was added and used since `categories` was read; leaving it out would understate the day.
   if (named.length < Object.keys(bySlot).length) throw overtaken();

@@ -1,13 +1,13 @@
-import { countDays, type Day, type DayRange } from '@insights/domain/calendar';
-import { AMOUNT_FIELDS, mapAmounts, totalsFrom, type Totals } from '@insights/domain/figures';
+import { countDays, firstDayOf, monthOf, type Day, type DayRange, type Month } from '@insights/domain/calendar';
+import { AMOUNT_FIELDS, mapAmounts, totalsFrom, type AmountField, type Totals } from '@insights/domain/figures';
 import { financialYearLabel, financialYearOf } from '@insights/domain/financial-year';
 import { kpiWindows, lastYearWindow, type Kpi } from '@insights/domain/kpis';
-import { exact } from '@insights/domain/money';
+import { sum, type Money } from '@insights/domain/money';
 import type { Dashboard } from '@insights/domain/schemas/reports';
+import { sql } from 'kysely';
 import type { CompanyFacts } from '../access/gate';
 import { prepared, type Arg } from '../database/prepared';
 import type { Db } from '../database/tables';
-import { closedDaysIn, type CompanyRange } from './day-ranges';
 
 interface Period {
   range: DayRange;
@@ -21,24 +21,57 @@ interface Periods {
   latestClosed: Day | null;
 }
 
-// One statement for the year and its last month, so that the two always agree.
-const sumClosedDays = prepared((db, arg: Arg<CompanyRange & { monthFrom: Day }>) =>
-  closedDaysIn(db, arg).select(({ fn }) => [
-    fn.countAll<number>().as('closedDays'),
-    fn.max<Day | null>('date').as('latestClosed'),
-    ...(['grossSales', ...AMOUNT_FIELDS] as const).map((field) => fn.sum<number | null>(field).as(field)),
-    fn.countAll<number>().filterWhere('date', '>=', arg('monthFrom')).as('monthClosedDays'),
-    fn.sum<number | null>('grossSales').filterWhere('date', '>=', arg('monthFrom')).as('monthSales'),
-  ]),
+interface YearToDate extends DayRange {
+  companyId: string;
+  firstMonth: Month;
+  lastMonth: Month;
+  lastMonthFrom: Day;
+}
+
+const SUMS = (['grossSales', ...AMOUNT_FIELDS] as const).map((field) =>
+  sql<Money>`coalesce(sum(${sql.ref(field)}), 0)`.as(field),
 );
 
+// One statement for the whole months and the days after them, so that the two always agree.
+const sumYearToDate = prepared((db, arg: Arg<YearToDate>) => {
+  const wholeMonths = db
+    .selectFrom('monthTotals')
+    .select([sql.lit(0).as('isLastMonth'), sql<number>`coalesce(sum("closedDays"), 0)`.as('closedDays'), ...SUMS])
+    .where('companyId', '=', arg('companyId'))
+    .where('month', '>=', arg('firstMonth'))
+    .where('month', '<', arg('lastMonth'));
+  const closedDays = db
+    .selectFrom('records')
+    .where('companyId', '=', arg('companyId'))
+    .where('date', '<=', arg('to'))
+    .where('status', '=', 'closed');
+  const latestClosed = closedDays
+    .select('date')
+    .where('date', '>=', arg('from'))
+    .orderBy('date', 'desc')
+    .limit(sql.lit(1));
+  return closedDays
+    .select([sql.lit<number>(1).as('isLastMonth'), db.fn.countAll<number>().as('closedDays'), ...SUMS])
+    .select(latestClosed.as('latestClosed'))
+    .where('date', '>=', arg('lastMonthFrom'))
+    .unionAll(wholeMonths.select(sql.lit(null).as('latestClosed')));
+});
+
+/** `year` starts on a month's first day, and `month` is its last month. */
 async function readPeriods(db: Db, companyId: string, year: DayRange, month: DayRange): Promise<Periods> {
-  const [sums] = await sumClosedDays(db, { companyId, ...year, monthFrom: month.from });
-  const amounts = mapAmounts((field) => sums?.[field] ?? 0);
+  const lastMonth = monthOf(year.to);
+  const months = { firstMonth: monthOf(year.from), lastMonth, lastMonthFrom: firstDayOf(lastMonth) };
+  const parts = await sumYearToDate(db, { companyId, ...year, ...months });
+  const yearSum = (field: 'closedDays' | 'grossSales' | AmountField): number => sum(parts.map((part) => part[field]));
+  const last = parts.find(({ isLastMonth }) => isLastMonth);
   return {
-    year: { range: year, closedDays: sums?.closedDays ?? 0, totals: totalsFrom(exact(sums?.grossSales ?? 0), amounts) },
-    month: { range: month, closedDays: sums?.monthClosedDays ?? 0, totals: { grossSales: sums?.monthSales ?? 0 } },
-    latestClosed: sums?.latestClosed ?? null,
+    year: {
+      range: year,
+      closedDays: yearSum('closedDays'),
+      totals: totalsFrom(yearSum('grossSales'), mapAmounts(yearSum)),
+    },
+    month: { range: month, closedDays: last?.closedDays ?? 0, totals: { grossSales: last?.grossSales } },
+    latestClosed: last?.latestClosed ?? null,
   };
 }
 

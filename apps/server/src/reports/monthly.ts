@@ -1,36 +1,24 @@
-import type { Month } from '@insights/domain/calendar';
+import { monthOf, type Month } from '@insights/domain/calendar';
 import { financialYearRange } from '@insights/domain/financial-year';
-import type { Money } from '@insights/domain/money';
 import {
   buildMonthlyReport,
   REPORT_FIELDS,
   type MonthlyReport,
   type ReportKind,
 } from '@insights/domain/monthly-report';
-import { sql } from 'kysely';
 import type { CompanyFacts } from '../access/gate';
 import { prepared, type Arg } from '../database/prepared';
 import type { Db } from '../database/tables';
-import { closedDaysIn, type CompanyRange } from './day-ranges';
 
-type SumByMonth = (db: Db, range: CompanyRange) => Promise<{ month: Month; total: Money }[]>;
-
-function sumByMonth(report: ReportKind): SumByMonth {
-  return prepared((db, arg: Arg<CompanyRange>) =>
-    closedDaysIn(db, arg)
-      .select(({ fn }) => [
-        sql<Month>`substr(date, 1, 7)`.as('month'),
-        fn.sum<Money>(REPORT_FIELDS[report]).as('total'),
-      ])
-      .groupBy('month'),
-  );
-}
-
-const SUMS: Record<ReportKind, SumByMonth> = {
-  operating: sumByMonth('operating'),
-  cost: sumByMonth('cost'),
-  consumption: sumByMonth('consumption'),
-};
+const selectMonths = prepared((db, arg: Arg<{ companyId: string; from: Month; to: Month }>) =>
+  db
+    .selectFrom('monthTotals')
+    .select(['month', ...Object.values(REPORT_FIELDS)])
+    .where('companyId', '=', arg('companyId'))
+    .where('month', '>=', arg('from'))
+    .where('month', '<=', arg('to'))
+    .where('closedDays', '>', 0),
+);
 
 export async function readMonthly(
   db: Db,
@@ -38,8 +26,8 @@ export async function readMonthly(
   report: ReportKind,
   year: number,
 ): Promise<MonthlyReport> {
-  const { from } = financialYearRange(year - 1, fyStartMonth);
-  const { to } = financialYearRange(year, fyStartMonth);
-  const months = await SUMS[report](db, { companyId: id, from, to });
-  return buildMonthlyReport(year, fyStartMonth, new Map(months.map(({ month, total }) => [month, total])));
+  const from = monthOf(financialYearRange(year - 1, fyStartMonth).from);
+  const to = monthOf(financialYearRange(year, fyStartMonth).to);
+  const rows = await selectMonths(db, { companyId: id, from, to });
+  return buildMonthlyReport(year, fyStartMonth, new Map(rows.map((row) => [row.month, row[REPORT_FIELDS[report]]])));
 }

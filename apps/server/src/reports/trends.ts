@@ -1,25 +1,35 @@
-import type { DayRange } from '@insights/domain/calendar';
+import type { Day, DayRange } from '@insights/domain/calendar';
 import { toDecimal, type Money } from '@insights/domain/money';
 import type { trendSchema } from '@insights/domain/schemas/reports';
-import { buildTrend, type Trend } from '@insights/domain/trend-series';
+import { buildTrend, type Trend, type TrendDay } from '@insights/domain/trend-series';
+import { sql } from 'kysely';
 import type * as z from 'zod';
 import type { CompanyFacts } from '../access/gate';
 import { categoriesOf } from '../companies/categories';
 import { prepared, type Arg } from '../database/prepared';
-import type { Db } from '../database/tables';
-import { salesBySlotOf } from '../records/rows';
-import { daysIn, type CompanyRange } from './day-ranges';
+import type { Db, RecordRow } from '../database/tables';
 
-const selectSales = prepared((db, arg: Arg<CompanyRange>) =>
-  daysIn(db, arg).select(['date', 'status', 'sales']).orderBy('date'),
+const DAY_AS_JSON = sql<string>`'["' || date || '","' || status || '",' || sales || ']'`;
+
+type DayAsJson = [date: Day, status: RecordRow['status'], salesBySlot: TrendDay['salesBySlot']];
+
+// As one text, since the drivers take longer to hand over ninety rows than the database takes to find them.
+const selectSales = prepared((db, arg: Arg<DayRange & { companyId: string }>) =>
+  db
+    .selectFrom('records')
+    .select(sql<string | null>`string_agg(${DAY_AS_JSON}, ',')`.as('days'))
+    .where('companyId', '=', arg('companyId'))
+    .where('date', '>=', arg('from'))
+    .where('date', '<=', arg('to')),
 );
 
 export async function readTrend(db: Db, company: CompanyFacts, range: DayRange): Promise<Trend> {
-  const rows = await selectSales(db, { companyId: company.id, ...range });
+  const [found] = await selectSales(db, { companyId: company.id, ...range });
+  const days = JSON.parse(`[${found?.days ?? ''}]`) as DayAsJson[];
   return buildTrend(
     range,
     categoriesOf(company).map(({ name, removed, slot }) => ({ category: name, removed, slot })),
-    rows.map((row) => ({ date: row.date, closed: row.status === 'closed', salesBySlot: salesBySlotOf(row) })),
+    days.map(([date, status, salesBySlot]) => ({ date, closed: status === 'closed', salesBySlot })),
   );
 }
 

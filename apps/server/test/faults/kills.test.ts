@@ -1,3 +1,4 @@
+import { copyFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays, eachDay } from '@insights/domain/calendar';
 import fc from 'fast-check';
@@ -101,5 +102,18 @@ describe.skipIf(process.platform === 'win32')('a server killed with -9', { timeo
     expect((await close('2020-05-03', 100)).status).toBe('closed');
     expect(Object.keys(tablesOf(file))).toEqual(Object.keys(tablesOf(unharmed)));
     expect(tablesOf(file).migrations).toHaveLength(SCHEMA_VERSION);
+  });
+
+  test("while it upgrades an earlier release's database leaves that as it was", async () => {
+    const settings = { DATA_DIR: scratchFolder() };
+    const file = databaseFileIn(settings.DATA_DIR);
+    copyFileSync(new URL('../fixtures/format-1.db', import.meta.url), file);
+    const before = tablesOf(file);
+    for (const statement of ['insert into "monthTotals"', '^create trigger', '^insert into "migrations"']) {
+      await expect(serveProgram({ ...settings, ...dieAfter(statement, 1) })).rejects.toThrow('Ended by SIGKILL');
+      expect(tablesOf(file)).toEqual(before);
+    }
+    await serveProgram(settings);
+    expect(tablesOf(file)).toMatchObject({ records: before.records, migrations: { length: SCHEMA_VERSION } });
   });
 });

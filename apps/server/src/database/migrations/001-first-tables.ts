@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db, Engine } from '../tables';
 
 // Stored as one tree in key order, a company's days sit side by side on disk.
-const CLUSTERED: Record<Engine, string> = { sqlite: 'without rowid', postgres: '' };
+export const CLUSTERED: Record<Engine, string> = { sqlite: 'without rowid', postgres: '' };
 
 // Authors are plain ids with no foreign key, because what they wrote outlives their account.
 const TABLES = {
