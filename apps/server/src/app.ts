@@ -70,9 +70,10 @@ export async function buildApp(services: Services, options: HttpOptions): Promis
     trustProxy: options.trustedProxies?.length ? options.trustedProxies : false,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
+    schemaController: {
+      compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler } as never,
+    },
   }).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(absent('There is no such route.')));
 

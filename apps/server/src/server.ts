@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { buildApp, type HttpOptions } from './app';
-import { openDatabase, type DatabaseLocation } from './database/open';
+import { engineOf, openDatabase, type DatabaseLocation } from './database/open';
+import { transactionsOn } from './database/transactions';
 import { createCourier } from './delivery/courier';
 import type { Senders } from './delivery/senders';
 import { messageOf, SetupError } from './errors';
@@ -58,7 +59,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const { senders, publicUrl, now = () => Date.now(), log = console.error } = options;
   const db = await openDatabase(options.database);
   const courier = createCourier({ db, now, senders, log });
-  const services: Services = { db, now, senders, courier, publicUrl, log };
+  const transact = transactionsOn(db, engineOf(options.database));
+  const services: Services = { db, transact, now, senders, courier, publicUrl, log };
   const app = await buildApp(services, options);
   const jobs = createTimedJobs(services);
   let schedule: NodeJS.Timeout | undefined;

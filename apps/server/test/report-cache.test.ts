@@ -56,6 +56,16 @@ scenario('companies at one data version do not share a reply', async ({ owner, c
   expect([(await dashboard()).mtdSales.value, (await second.dashboard()).mtdSales.value]).toEqual([1, 2]);
 });
 
+scenario('a reply that grows or shrinks replaces the cached one whole', async ({ owner, C }) => {
+  for (const categories of [['Retail'], ['किराना और घरेलू सामान', 'Wholesale'], ['चाय'], ['Tea']]) {
+    await owner.ok('PATCH', C, { categories });
+    for (const read of ['first', 'repeat']) {
+      const { series } = await owner.ok('GET', `${C}/trends?days=7`);
+      expect(series, read).toMatchObject(categories.map((category) => ({ category })));
+    }
+  }
+});
+
 scenario('a repeat read costs one query, the access check', async ({ db, dashboard }) => {
   await dashboard();
   expect(await queriesDuring(db, dashboard)).toHaveLength(1);

@@ -60,12 +60,12 @@ export function writeToCompany<Result>(
   admission: { userId: string; ability: Ability; company: { id: string } },
   work: (write: CompanyWrite) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(services, async (write) => {
+  return inTransaction(services, async ({ trx, outbox }) => {
     const companyId = admission.company.id;
-    const [company] = await raiseDataVersion(write.trx, { id: companyId });
-    const [actor] = await findActor(write.trx, { companyId, userId: admission.userId });
+    const [company] = await raiseDataVersion(trx, { id: companyId });
+    const [actor] = await findActor(trx, { companyId, userId: admission.userId });
     if (!company || !actor || !roleAllows(actor.role, admission.ability)) throw noPermission();
     // The clock is read again after the wait for the lock, so that a company's writes have times in their order.
-    return work({ ...write, now: services.now(), company, actor });
+    return work({ trx, outbox, now: services.now(), company, actor });
   });
 }

@@ -1,10 +1,9 @@
-import { Kysely } from 'kysely';
+import { Kysely, type Dialect } from 'kysely';
 import { messageOf, SetupError } from '../errors';
 import { databaseFileIn, type Settings } from '../settings';
 import { migrate } from './migrate';
-import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
-import type { Db } from './tables';
+import type { Db, Engine } from './tables';
 
 export type DatabaseLocation = { url: string } | { file: string };
 
@@ -12,12 +11,21 @@ export function databaseLocationOf(settings: Settings): DatabaseLocation {
   return settings.DATABASE_URL ? { url: settings.DATABASE_URL } : { file: databaseFileIn(settings.DATA_DIR) };
 }
 
+export function engineOf(location: DatabaseLocation): Engine {
+  return 'url' in location ? 'postgres' : 'sqlite';
+}
+
+/** PostgreSQL's driver is loaded only where it is used. */
+async function dialectFor(location: DatabaseLocation): Promise<Dialect> {
+  return 'url' in location ? (await import('./postgres')).postgresDialect(location.url) : sqliteDialect(location.file);
+}
+
 /** Opens the database and brings its tables up to this release. */
 export async function openDatabase(location: DatabaseLocation): Promise<Db> {
   let db: Db | undefined;
   try {
-    db = new Kysely({ dialect: 'url' in location ? postgresDialect(location.url) : sqliteDialect(location.file) });
-    await migrate(db, 'url' in location ? 'postgres' : 'sqlite');
+    db = new Kysely({ dialect: await dialectFor(location) });
+    await migrate(db, engineOf(location));
     return db;
   } catch (error) {
     await db?.destroy();

@@ -1,15 +1,21 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { messageOf } from '../errors';
-import { ConnectionLostError } from './failures';
+import { LostRaceError, UnavailableError } from './failures';
 
-function connectionLost(cause: unknown): never {
-  throw new ConnectionLostError(messageOf(cause), { cause });
+// Connection, resource, operator and system errors, and a standby that takes no writes.
+const UNAVAILABLE = /^(08|53|57|58|25006)/;
+// A deadlock, or a key that another transaction took or deleted after it was checked.
+const LOST_RACE = /^(40|23503|23505)/;
+
+function unavailable(cause: unknown): never {
+  throw new UnavailableError(messageOf(cause), { cause });
 }
 
-function queryFailed(error: unknown): never {
-  if (error instanceof pg.DatabaseError) throw error;
-  connectionLost(error);
+function queryFailed(cause: unknown): never {
+  // The driver reports a lost connection as a plain Error.
+  if (!(cause instanceof pg.DatabaseError) || UNAVAILABLE.test(cause.code ?? '')) unavailable(cause);
+  throw LOST_RACE.test(cause.code ?? '') ? new LostRaceError(cause.message, { cause }) : cause;
 }
 
 function ignoreIdleError(): void {
@@ -27,7 +33,7 @@ export function postgresDialect(connectionString: string): Dialect {
   pool.on('connect', (client) => client.on('error', ignoreIdleError));
 
   async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect().catch(connectionLost);
+    const client = await pool.connect().catch(unavailable);
     const query = (text: string, values: unknown[]): Promise<unknown> => client.query(text, values).catch(queryFailed);
     return { query: query as PostgresPoolClient['query'], release: () => client.release() };
   }

@@ -15,7 +15,7 @@ export async function inTransaction<Result>(
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   const outbox: Parcel[] = [];
-  const result = await services.db.transaction().execute(async (trx) => {
+  const result = await services.transact(async (trx) => {
     const now = services.now();
     const outcome = await work({ trx, now, outbox });
     const deliverable = outbox.filter(({ channel }) => services.senders[channel]);

@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { messageOf, SetupError } from '../errors';
 import type { Settings } from '../settings';
 import { DeadTokenError, type Letter, type Senders } from './senders';
@@ -8,9 +7,9 @@ const GONE = 410;
 
 function mailSender(url: string, from: string): Senders['mail'] {
   const timeouts = { connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS };
-  const transport = createTransport({ url, ...timeouts });
+  const transport = import('nodemailer').then(({ createTransport }) => createTransport({ url, ...timeouts }));
   return async ({ to, subject, text }) => {
-    await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    await (await transport).sendMail({ from, to: { name: '', address: to }, subject, text });
   };
 }
 

@@ -30,7 +30,7 @@ export async function openDay(write: CompanyWrite, date: Day, saveId?: string): 
   const row = await findRecord(write.trx, key.companyId, date);
   const standing = row && { row, record: toRecord(row, categories) };
   const appliedVersion = saveId === undefined ? undefined : await versionMadeBy(write.trx, key, saveId);
-  return { ...write, key, categories, standing, saveId, appliedVersion };
+  return { key, categories, standing, saveId, appliedVersion, ...write };
 }
 
 export function noRecord(): ApiError {
@@ -60,7 +60,8 @@ export async function addToHistory(
   reason?: string,
 ): Promise<void> {
   await appendHistory(trx, {
-    ...key,
+    companyId: key.companyId,
+    date: key.date,
     version: row.version,
     action,
     at: now,
@@ -80,7 +81,7 @@ export async function commitVersion(
 ): Promise<AppliedRecord> {
   await storeRecord(day.trx, row);
   await addToHistory(day, action, row, reason);
-  return { ...toRecord(row, day.categories), appliedVersion: row.version };
+  return { appliedVersion: row.version, ...toRecord(row, day.categories) };
 }
 
 /** The standing row with a change, one version on. */

@@ -21,12 +21,12 @@ import { newDraftRow, toFigures, toStoredFigures, type NamedRecordRow, type Stor
 
 async function firstDraft(day: DayWrite, figures: StoredFigures, updatedAt: number): Promise<NamedRecordRow> {
   const version = (await lastVersionOf(day.trx, day.key)) + 1;
-  const row = newDraftRow({ ...day.key, version, authorId: day.actor.id, updatedAt }, figures);
-  return { ...row, updatedByName: day.actor.name, closedByName: null };
+  const row = newDraftRow({ version, authorId: day.actor.id, updatedAt, ...day.key }, figures);
+  return { updatedByName: day.actor.name, closedByName: null, ...row };
 }
 
 function editedDraft(day: DayWrite, standing: Standing, figures: StoredFigures, editedAt: number): NamedRecordRow {
-  const row = nextVersion(standing, { ...figures, updatedAt: Math.max(editedAt, standing.row.updatedAt) });
+  const row = nextVersion(standing, { updatedAt: Math.max(editedAt, standing.row.updatedAt), ...figures });
   if (sameFigures(standing.record, toFigures(figures, day.categories))) return row;
   return {
     ...row,

@@ -105,5 +105,5 @@ export async function lastVersionOf(db: Db, day: DayKey): Promise<number> {
 
 /** The version that an action with this id made, if it was applied before. */
 export async function versionMadeBy(db: Db, day: DayKey, saveId: string): Promise<number | undefined> {
-  return (await selectVersionOfSave(db, { ...day, saveId }))[0]?.version;
+  return (await selectVersionOfSave(db, { saveId, ...day }))[0]?.version;
 }

@@ -5,17 +5,30 @@ import { LRUCache } from 'lru-cache';
 import { hashOf } from '../identifiers';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
-const ENTRY_OVERHEAD_BYTES = 400;
+const ENTRY_OVERHEAD_BYTES = 600;
+const ROOM_TO_GROW = 1.05;
 
 interface CachedReply {
   dataVersion: number;
   today: Day;
-  body: string;
   etag: string;
+  /** The body is the first `length` bytes. */
+  bytes: Buffer;
+  length: number;
 }
 
 /** Sends the company's report of that name, calling `build` for its wire form only if the cached one no longer stands. */
 export type SendReport = (reply: FastifyReply, name: string, build: (today: Day) => Promise<object>) => Promise<void>;
+
+/** Writes over the outdated reply where it fits, since discarded ones would pile up until a full garbage collection. */
+function renew(outdated: CachedReply | undefined, dataVersion: number, today: Day, body: string): CachedReply {
+  const length = Buffer.byteLength(body);
+  const room =
+    outdated && outdated.bytes.length >= length ? outdated : { bytes: Buffer.alloc(Math.ceil(length * ROOM_TO_GROW)) };
+  room.bytes.write(body);
+  // From the body and not the version, which starts again from an earlier number after a restore.
+  return Object.assign(room, { dataVersion, today, length, etag: `"${hashOf(body)}"` });
+}
 
 /**
  * A reply stands while the company's data version and its today do. The gate reads the version from the
@@ -24,7 +37,7 @@ export type SendReport = (reply: FastifyReply, name: string, build: (today: Day)
 export function createReplyCache(now: () => number): SendReport {
   const replies = new LRUCache<string, CachedReply>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: ({ body }) => body.length + ENTRY_OVERHEAD_BYTES,
+    sizeCalculation: ({ bytes }) => bytes.length + ENTRY_OVERHEAD_BYTES,
   });
 
   return async (reply, name, build) => {
@@ -36,13 +49,13 @@ export function createReplyCache(now: () => number): SendReport {
     let cached = replies.get(key);
     if (cached?.dataVersion !== dataVersion || cached.today !== today) {
       const body = JSON.stringify(await build(today));
-      // From the body and not the version, which starts again from an earlier number after a restore.
-      cached = { dataVersion, today, body, etag: `"${hashOf(body)}"` };
+      cached = renew(replies.peek(key), dataVersion, today, body);
       replies.set(key, cached);
     }
 
     reply.header('etag', cached.etag);
     if (headers['if-none-match']?.includes(cached.etag)) reply.status(304).send();
-    else reply.type('application/json; charset=utf-8').send(cached.body);
+    // A copy, since the socket may still be sending it when the next body is stored.
+    else reply.type('application/json; charset=utf-8').send(cached.bytes.toString('utf8', 0, cached.length));
   };
 }
