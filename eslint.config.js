@@ -70,6 +70,12 @@ export default defineConfig(
           message:
             'NativeWind adds the classes to this array, which the compiler keeps, so old ones stay. Use an object.',
         },
+        {
+          selector:
+            "[source.value='react-native'][importKind='value'] > [importKind='value'][local.name=/^(View|ScrollView|TextInput)$/]",
+          message:
+            'In a browser this takes no classes. Import it from the primitives, or under a name such as NativeView.',
+        },
       ],
     },
   },

@@ -1,4 +1,3 @@
-/// <reference types="nativewind/types" />
 /// <reference types="expo/types" />
 
 declare module '*.png' {

@@ -4,10 +4,15 @@
   content-visibility: hidden;
 }
 
-/* Every view is a layer of its own, and each tap is tested against them all. Those inside a button need none. */
-button :not(.absolute, .relative) {
-  position: static;
-  z-index: auto;
+/* A view, as React Native lays it out. It is not positioned, since the browser would paint and hit-test each apart. */
+:where(.view) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
 }
 
 /* Text, as React Native sets it. */

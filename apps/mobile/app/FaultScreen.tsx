@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { View } from 'react-native';
+import { View } from '@/components/ui/primitives';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { eraseCache } from '@/lib/cache-storage';

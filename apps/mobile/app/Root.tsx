@@ -1,6 +1,6 @@
 import { lazy, startTransition, Suspense, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { View } from '@/components/ui/primitives';
 import { useAutoLock } from '@/hooks/lock/useAutoLock';
 import { useIsLocked } from '@/store/lock';
 import { UnlockScreen } from './access/UnlockScreen';
@@ -26,7 +26,7 @@ export function Root(): ReactNode {
         <Suspense>{mainWanted && <Main />}</Suspense>
       </View>
       {locked && (
-        <View style={StyleSheet.absoluteFill}>
+        <View className="absolute inset-0">
           <UnlockScreen />
         </View>
       )}

@@ -4,8 +4,11 @@ import { createContext, use } from 'react';
 
 export const ActiveCompanyContext = createContext<Company | null>(null);
 
+/** A tab's company, which lags while the tab is hidden. React would redraw its readers at once if this were the same context. */
+export const TabCompanyContext = createContext<Company | null>(null);
+
 export function useActiveCompanyIfAny(): Company | null {
-  return use(ActiveCompanyContext);
+  return use(TabCompanyContext) ?? use(ActiveCompanyContext);
 }
 
 /** For screens behind `needs`, which shows them only while a company is active. */

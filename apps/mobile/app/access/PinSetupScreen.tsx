@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { BiometricSwitch } from '@/components/lock/BiometricSwitch';
 import { ChoosePin } from '@/components/lock/ChoosePin';
 import { LockPage } from '@/components/lock/LockPage';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/primitives';
 import { RowGroup } from '@/components/ui/Rows';
 import { setPin } from '@/store/lock';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CompanySwitcher } from '@/components/companies/CompanySwitcher';
 import { DashboardHeader } from '@/components/dashboard/DashboardHeader';
@@ -13,6 +12,7 @@ import { UnsentNotice } from '@/components/records/UnsentNotice';
 import { AccessNews } from '@/components/team/AccessNews';
 import { TrendCard } from '@/components/trends/TrendCard';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/primitives';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useActiveCompany } from '@/hooks/useActiveCompany';

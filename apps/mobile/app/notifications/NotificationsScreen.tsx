@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
 import { PermissionNotice } from '@/components/notifications/PermissionNotice';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/primitives';
 import { QueryPlaceholder, StaleNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { LIST_SPACING } from '@/components/ui/list-spacing';

@@ -1,13 +1,13 @@
 import { monthOf, type Day, type Month } from '@insights/domain/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { AddDayDialog } from '@/components/records/list/AddDayDialog';
 import { DailyMenu } from '@/components/records/list/DailyMenu';
 import { MonthList } from '@/components/records/list/MonthList';
 import { MonthStepper } from '@/components/records/MonthStepper';
 import { AddButton } from '@/components/ui/AddButton';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/primitives';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
 import { useToday } from '@/hooks/useToday';

@@ -1,11 +1,12 @@
 import { counted } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { CloseResults } from '@/components/records/review/CloseResults';
 import { CloseTicked } from '@/components/records/review/CloseTicked';
 import { ReviewRow } from '@/components/records/review/ReviewRow';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/primitives';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { LIST_SPACING } from '@/components/ui/list-spacing';

@@ -1,11 +1,12 @@
 import { counted } from '@insights/domain/wording';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import { STATUSES } from '@/components/records/statuses';
 import { TypedCard } from '@/components/records/unsent/TypedCard';
 import { UnsentDay } from '@/components/records/unsent/UnsentDay';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/primitives';
 import { Screen } from '@/components/ui/Screen';
 import { LIST_SPACING } from '@/components/ui/list-spacing';
 import { StateMessage } from '@/components/ui/StateMessage';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ImportAction } from '@/components/spreadsheets/ImportAction';
 import { ImportPreview } from '@/components/spreadsheets/ImportPreview';
 import { ImportResult } from '@/components/spreadsheets/ImportResult';
 import { ImportStart } from '@/components/spreadsheets/ImportStart';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { View } from '@/components/ui/primitives';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
@@ -32,7 +32,7 @@ export function ImportScreen(): ReactNode {
       {fileName === undefined ? (
         <ImportStart company={company} />
       ) : (
-        <View className="gap-3" pointerEvents={isImporting ? 'none' : 'auto'}>
+        <View className="gap-3" style={{ pointerEvents: isImporting ? 'none' : 'auto' }}>
           <RowGroup>
             <LinkRow icon="description" label={fileName} caption="Choose another file" onPress={flow.pick} />
           </RowGroup>

@@ -1,12 +1,12 @@
 import { counted } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { TeamList } from '@/components/team/TeamList';
 import { TeamListEnd } from '@/components/team/TeamListEnd';
 import { AddButton } from '@/components/ui/AddButton';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/primitives';
 import { QueryPlaceholder, StaleNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';

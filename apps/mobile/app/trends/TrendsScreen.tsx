@@ -1,6 +1,6 @@
 import { closedAmounts, type TrendPeriod } from '@insights/domain/trend-period';
 import { useRef, useState, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TrendChart } from '@/components/trends/TrendChart';
 import { TrendControls } from '@/components/trends/TrendControls';
@@ -9,6 +9,7 @@ import { NoClosedDays, TrendSkeleton } from '@/components/trends/TrendStates';
 import { TrendTable } from '@/components/trends/TrendTable';
 import { classes } from '@/components/ui/classes';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/primitives';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { BODY_SPACING, ScrollBody } from '@/components/ui/ScrollBody';

@@ -1,11 +1,11 @@
 import { momentLabel } from '@insights/domain/date-labels';
 import type { Company } from '@insights/domain/schemas/companies';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { SERVER_URL } from '@/constants/config';
 import { useActiveCompany } from '@/hooks/useActiveCompany';

@@ -1,7 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/lib/toast';
 

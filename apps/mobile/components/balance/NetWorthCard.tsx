@@ -4,10 +4,10 @@ import type { Money } from '@insights/domain/money';
 import type { Company } from '@insights/domain/schemas/companies';
 import type { Snapshot } from '@insights/domain/schemas/snapshots';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { TINTS, type Tone } from '@/components/ui/tones';
 

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { View } from '@/components/ui/primitives';
 import { markerPath, type Stroke } from './strokes';
 
 export const KEY_WIDTH = 16;

@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View as NativeView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { columnAt, type Frame } from './frame';
 
@@ -30,7 +30,7 @@ export const TouchLayer = memo(function TouchLayer({ frame, onColumn }: TouchLay
   }, [frame, onColumn]);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
+      <NativeView collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 });

@@ -1,9 +1,9 @@
 import { MAX_ACTIVE_CATEGORIES } from '@insights/domain/categories';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import type { Form } from '@/hooks/useForm';
 import type { CompanyValues } from '@/lib/company-form';

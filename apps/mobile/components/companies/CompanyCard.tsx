@@ -2,12 +2,12 @@ import { momentLabel } from '@insights/domain/date-labels';
 import { ROLE_LABELS } from '@insights/domain/roles';
 import type { Company } from '@insights/domain/schemas/companies';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { TouchableCard } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 
 interface CompanyCardProps {

@@ -4,7 +4,7 @@ import { TOTAL_LABELS } from '@insights/domain/figures';
 import type { Kpi } from '@insights/domain/kpis';
 import type { Dashboard } from '@insights/domain/schemas/reports';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/primitives';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';

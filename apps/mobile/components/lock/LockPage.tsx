@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/components/ui/classes';
 import type { IconName } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import type { Action } from '@/components/ui/Notice';
+import { ScrollView, View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { APP_NAME } from '@/constants/config';

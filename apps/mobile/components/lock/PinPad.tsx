@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { PIN_LENGTH } from '@/constants/config';
@@ -21,7 +22,7 @@ function PinDots({ typed }: { typed: number }): ReactNode {
   const tints = Array.from({ length: PIN_LENGTH }, (_, index) => (index < typed ? lockAccent : neutral));
   return (
     <View role="status" accessible aria-label={`${typed} of ${PIN_LENGTH} digits typed`}>
-      <View aria-hidden pointerEvents="none">
+      <View aria-hidden className="pointer-events-none">
         <OtpInput
           disabled
           tabIndex={-1}

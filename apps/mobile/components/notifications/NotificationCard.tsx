@@ -1,10 +1,10 @@
 import { momentLabel } from '@insights/domain/date-labels';
 import type { Notification } from '@insights/domain/schemas/notifications';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { TouchableCard } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { IconTile } from '@/components/ui/IconTile';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { useOpenSubject } from '@/hooks/notifications/useOpenSubject';
 import { deviceTimeZone } from '@/lib/device/locale';

@@ -3,9 +3,9 @@ import { differences, sideBySide } from '@insights/domain/day-lines';
 import type { Figures } from '@insights/domain/figures';
 import { formatMoney } from '@insights/domain/money-format';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { TABULAR_FIGURES } from '@/components/ui/Amount';
 import { classes } from '@/components/ui/classes';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 
 export type Ledger = CategoryNames & { currency: string };
@@ -43,7 +43,7 @@ export function Comparison({ company, columns }: { company: Ledger; columns: [Co
             key={line.key}
             accessible
             testID={`compare ${line.label}`}
-            accessibilityLabel={[line.label, ...cells.map(({ heading, text }) => `${heading} ${text}`)].join(', ')}
+            aria-label={[line.label, ...cells.map(({ heading, text }) => `${heading} ${text}`)].join(', ')}
             className="flex-row flex-wrap items-center justify-end gap-x-3 border-t border-line py-1.5"
           >
             <Text variant="secondary" className={classes('min-w-16 flex-1', weight)}>

@@ -1,9 +1,9 @@
 import { eachDay, firstDayOf, monthRange, weekdayOf, type Day, type Month } from '@insights/domain/calendar';
 import { dayLabel } from '@insights/domain/date-labels';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';

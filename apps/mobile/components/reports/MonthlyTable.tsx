@@ -4,11 +4,12 @@ import type { Money } from '@insights/domain/money';
 import { formatMoney } from '@insights/domain/money-format';
 import { closedAmounts, totalOf } from '@insights/domain/trend-period';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import type { YearSeries } from './year-series';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { NameForm } from '@/components/sign-in/NameForm';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useUser';
 import { rename } from '@/store/account';

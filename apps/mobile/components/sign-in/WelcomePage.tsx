@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components/ui/Logo';
+import { View } from '@/components/ui/primitives';
 import { FormBody } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 

@@ -1,10 +1,10 @@
 import type { ImportQuery, ImportReport } from '@insights/domain/schemas/spreadsheets';
 import { counted } from '@insights/domain/wording';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import type { ImportFlow } from '@/hooks/useImport';
 import { ApiError, problemOf } from '@/lib/api-error';

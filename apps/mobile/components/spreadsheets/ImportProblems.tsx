@@ -1,9 +1,9 @@
 import type { ImportReport } from '@insights/domain/schemas/spreadsheets';
 import { counted } from '@insights/domain/wording';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 
 const SHOWN_AT_FIRST = 5;

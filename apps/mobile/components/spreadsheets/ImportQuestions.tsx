@@ -1,7 +1,7 @@
 import type { ImportQuery, ImportQuestion, ImportReport } from '@insights/domain/schemas/spreadsheets';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/primitives';
 import { TickRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 

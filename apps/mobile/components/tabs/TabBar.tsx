@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useActiveCompany } from '@/hooks/useActiveCompany';

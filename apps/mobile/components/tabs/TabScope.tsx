@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
-import { ActiveCompanyContext, useActiveCompany } from '@/hooks/useActiveCompany';
+import { View } from '@/components/ui/primitives';
+import { TabCompanyContext, useActiveCompany } from '@/hooks/useActiveCompany';
 
 // The navigator switches pointer events off and on, which would restyle all that inherits them.
 const TAB = 'flex-1 web:[&>*]:pointer-events-auto';
@@ -17,7 +17,7 @@ export function TabScope({ children }: { children: ReactNode }): ReactNode {
   const caughtUp = useDeferredValue(company);
   return (
     <View className={classes(TAB, focused ? 'web:[contain:strict]' : 'web:[content-visibility:hidden]')}>
-      <ActiveCompanyContext value={focused ? company : caughtUp}>{children}</ActiveCompanyContext>
+      <TabCompanyContext value={focused ? company : caughtUp}>{children}</TabCompanyContext>
     </View>
   );
 }

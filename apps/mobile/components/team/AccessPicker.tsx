@@ -1,8 +1,8 @@
 import { ROLE_LABELS, type MemberRole, type Role } from '@insights/domain/roles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { classes } from '@/components/ui/classes';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { FILLS } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';

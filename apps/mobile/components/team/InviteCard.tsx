@@ -1,11 +1,11 @@
 import type { Company } from '@insights/domain/schemas/companies';
 import type { Invite } from '@insights/domain/schemas/team';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { useServerClock } from '@/hooks/useServerClock';
 import { shareText } from '@/lib/device/share-text';

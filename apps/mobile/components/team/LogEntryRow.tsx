@@ -1,9 +1,9 @@
 import { momentLabel } from '@insights/domain/date-labels';
 import type { Company } from '@insights/domain/schemas/companies';
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { logSentence, type LogEntry } from '@/lib/team/access-log';
 import { deviceTimeZone } from '@/lib/device/locale';

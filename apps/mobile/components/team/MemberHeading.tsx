@@ -1,7 +1,7 @@
 import type { Member } from '@insights/domain/schemas/team';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { contactsOf } from '@/lib/team/team-rows';
 

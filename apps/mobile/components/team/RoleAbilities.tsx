@@ -1,8 +1,8 @@
 import type { MemberRole } from '@insights/domain/roles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { OWNER_ONLY_WORDS, roleWords } from '@/lib/team/team-wording';
 

@@ -1,10 +1,10 @@
 import { MEMBER_ROLES, ROLE_LABELS, type MemberRole } from '@insights/domain/roles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { TouchableCard } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { FieldFrame } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
+import { View } from '@/components/ui/primitives';
 import { Tick } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { roleWords } from '@/lib/team/team-wording';

@@ -1,7 +1,7 @@
 import { ROLE_LABELS, type Role } from '@insights/domain/roles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 
 export const ROLE_ICONS: Record<Role, IconName> = { owner: 'verified-user', entry: 'edit-note', view: 'visibility' };

@@ -6,12 +6,12 @@ import { rankCategories, totalOf, type CategorySales, type TrendPeriod } from '@
 import { matchedChange } from '@insights/domain/trend-summary';
 import { moverSentence, shareLabel } from '@insights/domain/trend-wording';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { categoryColour } from '@/components/charts/strokes';
 import { Amount, TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CategoryDot } from './CategoryDot';

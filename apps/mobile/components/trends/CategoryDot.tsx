@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { categoryColour } from '@/components/charts/strokes';
+import { View } from '@/components/ui/primitives';
 
 /** Its ring keeps it clear of a chosen chip's fill. */
 export function CategoryDot({ slot }: { slot: number }): ReactNode {

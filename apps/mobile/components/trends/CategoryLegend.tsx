@@ -1,9 +1,10 @@
 import { formatMoney } from '@insights/domain/money-format';
 import { totalOf } from '@insights/domain/trend-period';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { KEY_WIDTH } from '@/components/charts/StrokeKey';
 import { useChartWidth } from '@/components/charts/useChartWidth';
+import { View } from '@/components/ui/primitives';
 import type { LineKey } from '@/store/trend-choices';
 import type { Drawing } from './drawing';
 import { LegendEntry, type EntryShape } from './LegendEntry';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View as NativeView, type AccessibilityActionEvent } from 'react-native';
 
 const ACTIONS = [
   { name: 'increment', label: 'Next day' },
@@ -40,7 +40,7 @@ export function DaySlider({ summary, days, picked, onDay, children }: DaySliderP
     move(step);
   };
   return (
-    <View
+    <NativeView
       accessible
       role="slider"
       accessibilityRole="adjustable"
@@ -55,6 +55,6 @@ export function DaySlider({ summary, days, picked, onDay, children }: DaySliderP
       {...{ onKeyDown }}
     >
       {children}
-    </View>
+    </NativeView>
   );
 }

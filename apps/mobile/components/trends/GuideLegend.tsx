@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { StrokeKey } from '@/components/charts/StrokeKey';
 import type { Stroke } from '@/components/charts/strokes';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { LineKey } from '@/store/trend-choices';

@@ -1,11 +1,11 @@
 import type { Day } from '@insights/domain/calendar';
 import { dayLabel } from '@insights/domain/date-labels';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import type { Frame } from '@/components/charts/frame';
 import { SeriesLine } from '@/components/charts/SeriesLine';
 import { StackedBars } from '@/components/charts/StackedBars';
+import { View } from '@/components/ui/primitives';
 import type { Marks } from './drawing';
 
 const A_WEEK = 7;

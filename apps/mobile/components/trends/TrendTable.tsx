@@ -6,11 +6,12 @@ import { rankCategories, type CategorySales, type DailyAmounts, type TrendPeriod
 import { gapLabel } from '@insights/domain/trend-wording';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, FlatList, Platform, useWindowDimensions, View } from 'react-native';
+import { Animated, FlatList, Platform, useWindowDimensions } from 'react-native';
 import { TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColours } from '@/hooks/useColours';

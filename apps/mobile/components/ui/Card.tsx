@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { classes } from './classes';
+import { View, type ViewProps } from './primitives';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const SURFACE = 'rounded-2xl border border-line bg-card p-4';
+// Isolated, so that a browser paints again only the card that changed.
+const SURFACE = 'rounded-2xl border border-line bg-card p-4 web:isolate';
 
 export function Card({ className, ...props }: ViewProps): ReactNode {
   return <View className={classes(SURFACE, className)} {...props} />;

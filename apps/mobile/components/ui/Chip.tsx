@@ -1,6 +1,7 @@
 import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactNode, type Ref } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View as NativeView, type ScrollView as NativeScrollView } from 'react-native';
 import { classes } from './classes';
+import { ScrollView, View } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +15,7 @@ interface ChipProps {
   /** A radio is one of a set; a checkbox stands alone. */
   role?: 'radio' | 'checkbox';
   leading?: ReactNode;
-  ref?: Ref<View>;
+  ref?: Ref<NativeView>;
 }
 
 export function Chip({ label, chosen, onPress, role = 'radio', leading, ref }: ChipProps): ReactNode {
@@ -24,10 +25,10 @@ export function Chip({ label, chosen, onPress, role = 'radio', leading, ref }: C
       role={role}
       aria-checked={chosen}
       onPress={onPress}
-      className="min-h-11 max-w-72 justify-center"
+      className="relative min-h-11 max-w-72 justify-center"
     >
+      {ref && <NativeView ref={ref} collapsable={false} style={StyleSheet.absoluteFill} />}
       <View
-        ref={ref}
         className={classes(
           'flex-row items-center gap-1.5 rounded-full border px-4 py-2',
           chosen ? 'border-brand bg-brand' : 'border-field-line bg-card',
@@ -70,9 +71,9 @@ type ChipRowProps<Value> = ChoiceProps<Value> & Pick<ValueChipProps<Value>, 'lea
 /** One choice out of a row that scrolls sideways. It runs to the edges of a parent with the list gutter. */
 export function ChipRow<Value>({ label, choices, value, onChange, leadingOf }: ChipRowProps<Value>): ReactNode {
   const { width } = useWindowDimensions();
-  const row = useRef<ScrollView>(null);
-  const group = useRef<View>(null);
-  const chosenChip = useRef<View>(null);
+  const row = useRef<NativeScrollView>(null);
+  const group = useRef<NativeView>(null);
+  const chosenChip = useRef<NativeView>(null);
   const centreChosen = useCallback(
     (animated: boolean) => {
       if (!group.current) return;
@@ -101,7 +102,7 @@ export function ChipRow<Value>({ label, choices, value, onChange, leadingOf }: C
       className="-mx-4 shrink-0 grow-0"
       onContentSizeChange={() => centreChosen(false)}
     >
-      <View ref={group} role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
+      <NativeView ref={group} role="radiogroup" aria-label={label} style={styles.row}>
         {(isWhole ? choices : choices.slice(0, inSight)).map((choice) => (
           <ValueChip
             key={String(choice.value)}
@@ -111,7 +112,9 @@ export function ChipRow<Value>({ label, choices, value, onChange, leadingOf }: C
             {...{ onChange, leadingOf }}
           />
         ))}
-      </View>
+      </NativeView>
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8, paddingHorizontal: 16 } });

@@ -1,11 +1,12 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { ScrollView, View } from './primitives';
 import { Text } from './Text';
 
 interface DialogProps {

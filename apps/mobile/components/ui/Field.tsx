@@ -1,8 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { useColours } from '@/hooks/useColours';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
+import { TextInput, View, type TextInputProps } from './primitives';
 import { Text } from './Text';
 
 export const FIELD_BOX = 'min-h-12 flex-row items-center gap-2 rounded-xl border border-field-line bg-card px-3';
@@ -52,7 +52,6 @@ export interface FieldProps extends FieldFrameProps, TextInputProps {
   prefix?: string;
   /** Covers the box while it is not being typed in: an amount with its digits grouped. */
   atRest?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function Field({
@@ -72,7 +71,7 @@ export function Field({
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, className }}>
-      <View className={classes(FIELD_BOX, focused && 'border-brand-ink', error && 'border-bad-ink')}>
+      <View className={classes(FIELD_BOX, 'relative', focused && 'border-brand-ink', error && 'border-bad-ink')}>
         {icon && <Icon name={icon} />}
         {prefix !== undefined && <Text className="text-muted">{prefix}</Text>}
         <TextInput

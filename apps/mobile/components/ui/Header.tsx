@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from './classes';
 import { IconButton } from './IconButton';
+import { View } from './primitives';
 import { Text } from './Text';
 
 export interface HeaderProps {

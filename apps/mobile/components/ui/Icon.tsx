@@ -1,8 +1,8 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ColourName } from '@/constants/tokens';
 import { useColours } from '@/hooks/useColours';
+import { View } from './primitives';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
 

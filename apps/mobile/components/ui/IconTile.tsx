@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
+import { View } from './primitives';
 import { TINTS, type Tone } from './tones';
 
 export function IconTile({ icon, tone = 'brand' }: { icon: IconName; tone?: Tone }): ReactNode {

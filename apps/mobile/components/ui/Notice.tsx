@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
+import { View } from './primitives';
 import { Text } from './Text';
 import { TINTS, type Tone } from './tones';
 import { Touchable } from './Touchable';

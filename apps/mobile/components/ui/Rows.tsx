@@ -1,10 +1,10 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Card } from './Card';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { View } from './primitives';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';

@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, RefreshControl, ScrollView, type RefreshControlProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
 import { useColours } from '@/hooks/useColours';
+import { ScrollView, type ScrollViewProps } from './primitives';
 
 /** For a list's `refreshControl`. It spins for a pull alone, not for a refresh in the background. */
 export function usePullToRefresh(
@@ -22,13 +23,9 @@ export function usePullToRefresh(
 /** A FlatList takes `LIST_SPACING` instead. */
 export const BODY_SPACING = 'grow gap-3 p-4';
 
-/** For a scroll view. As a flex box, a browser would lay all its content out twice at any change inside it. */
-export const LAID_OUT_ONCE = 'web:block web:[&>*]:min-h-full';
-
-interface ScrollBodyProps {
+interface ScrollBodyProps extends Pick<ScrollViewProps, 'ref'> {
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
-  ref?: Ref<ScrollView>;
 }
 
 export function ScrollBody({ onRefresh, ...props }: ScrollBodyProps): ReactNode {
@@ -37,7 +34,6 @@ export function ScrollBody({ onRefresh, ...props }: ScrollBodyProps): ReactNode 
       tabIndex={0}
       refreshControl={usePullToRefresh(onRefresh)}
       keyboardShouldPersistTaps="handled"
-      className={LAID_OUT_ONCE}
       contentContainerClassName={BODY_SPACING}
       {...props}
     />

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ChoiceProps } from './Chip';
 import { classes } from './classes';
 import { Dialog } from './Dialog';
 import { FIELD_BOX, FieldFrame, type FieldFrameProps } from './Field';
 import { Icon } from './Icon';
+import { View } from './primitives';
 import { TickRow } from './Rows';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HeaderProps } from './Header';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { View } from './primitives';
 import { Screen } from './Screen';
-import { LAID_OUT_ONCE } from './ScrollBody';
 
 /** Room for a field's error under it. */
 const GAP_UNDER_FIELD = 56;
@@ -28,7 +28,6 @@ export function FormBody({ footer, children }: FormBodyProps): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + GAP_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
-        className={LAID_OUT_ONCE}
         contentContainerStyle={styles.body}
       >
         {children}
@@ -36,9 +35,9 @@ export function FormBody({ footer, children }: FormBodyProps): ReactNode {
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           {/* A hidden screen measures nothing, which is no reason to draw the form again. */}
-          <View onLayout={({ nativeEvent }) => setFooterHeight((known) => nativeEvent.layout.height || known)}>
+          <NativeView onLayout={({ nativeEvent }) => setFooterHeight((known) => nativeEvent.layout.height || known)}>
             <Footer>{footer}</Footer>
-          </View>
+          </NativeView>
         </KeyboardStickyView>
       )}
     </>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
+import { View } from './primitives';
 
 /** Grey blocks in the shape of what is loading; `className` sizes each. */
 export function Skeleton({ count = 1, className }: { count?: number; className?: string }): ReactNode {

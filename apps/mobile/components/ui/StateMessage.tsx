@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './Notice';
+import { View } from './primitives';
 import { Text } from './Text';
 
 interface StateMessageProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ChoiceProps } from './Chip';
 import { classes } from './classes';
+import { View } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
+import { View } from './primitives';
 import { Text } from './Text';
 
 interface ValueRowProps {

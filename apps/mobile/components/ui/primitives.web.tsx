@@ -1,11 +1,37 @@
 // The browser's own elements. React Native's imitations take several components each, at every redraw.
+
 import type { CSSProperties, MouseEvent, ReactNode } from 'react';
-import { classes } from './classes';
+import { ScrollView as NativeScrollView, TextInput as NativeTextInput } from 'react-native';
+import type { ScrollViewProps, TextInputProps, ViewProps } from './primitives';
 import type { TextProps } from './Text';
 import type { TouchableProps } from './Touchable';
 
-const LAID_OUT_AS_A_VIEW = 'relative z-0 flex min-h-0 min-w-0 shrink-0 touch-manipulation flex-col items-stretch';
+/** As a flex box, a scroll view would lay all its content out twice at any change inside it. */
+const LAID_OUT_ONCE = 'web:block web:[&>*]:min-h-full';
 const CUT_AFTER = { 1: 'max-w-full truncate', 2: 'max-w-full line-clamp-2' };
+
+/** React Native Web's way to give a component classes. */
+function asStyle(className: string | undefined): object | undefined {
+  return className === undefined ? undefined : { $$css: true, className };
+}
+
+export function ScrollView({ className = '', contentContainerClassName, ...props }: ScrollViewProps): ReactNode {
+  return (
+    <NativeScrollView
+      style={asStyle(props.horizontal ? className : `${LAID_OUT_ONCE} ${className}`)}
+      contentContainerStyle={asStyle(contentContainerClassName)}
+      {...props}
+    />
+  );
+}
+
+export function TextInput({ className, style, ...props }: TextInputProps): ReactNode {
+  return <NativeTextInput style={[asStyle(className), style]} {...props} />;
+}
+
+export function View({ className = '', testID, accessible, ...props }: ViewProps): ReactNode {
+  return <div className={`view ${className}`} data-testid={testID} {...props} style={props.style as CSSProperties} />;
+}
 
 /** As on a phone, a tap leaves the focus and the keyboard where they are. */
 function keepFocus(event: MouseEvent): void {
@@ -17,7 +43,7 @@ export function Pressable({ className, testID, onPress, ...props }: Omit<Touchab
     <button
       type="button"
       data-testid={testID}
-      className={classes(LAID_OUT_AS_A_VIEW, className)}
+      className={`view touch-manipulation ${className}`}
       onMouseDown={keepFocus}
       onClick={onPress}
       {...props}

@@ -24,8 +24,6 @@ interface EditorActions {
   change: { seen: Figures | null; now: DailyRecord } | undefined;
   acceptChange: () => void;
   press: (intent: Intent) => void;
-  /** Formik's `onSubmit`. */
-  carryOut: (values: DayForm) => Promise<void>;
 }
 
 interface EditorParts {
@@ -39,7 +37,7 @@ interface EditorParts {
 /** Joins the editor's buttons to one form: checks it, does what was pressed, and says how that went. */
 export function useEditorActions({ company, day, form, focus, onDone }: EditorParts): EditorActions {
   const edits = useDayEdits(company, day, form.start, onDone);
-  const pressed = useRef<Intent | null>(null);
+  const pressed = useRef(false);
   // An untouched form follows the day, so it can come to hold figures that were not there when it was opened.
   const seen = useRef([form.start.figures]);
   const [busy, setBusy] = useState<Intent | null>(null);
@@ -71,16 +69,20 @@ export function useEditorActions({ company, day, form, focus, onDone }: EditorPa
     return failure?.problem;
   }
 
-  async function carryOut(values: DayForm): Promise<void> {
-    const intent = pressed.current;
-    if (!intent) return;
-    const fault = await run(intent, values);
+  // Not through Formik's submit, which draws the form twice before it starts.
+  async function carryOut(intent: Intent): Promise<void> {
+    const formik = form.formik.current;
+    if (pressed.current || !formik) return;
+    pressed.current = true;
+    setProblem(undefined);
+    const fault = await run(intent, formik.values);
     buzz(fault === undefined ? 'success' : 'error');
     if (fault === undefined) {
       const later = onlineManager.isOnline() ? '' : ' on this phone. It uploads when you are back online.';
       return toast.done(`${dayLabel(day.date, 'short')} ${DONE[intent]}${later}`);
     }
-    pressed.current = null;
+    pressed.current = false;
+    formik.setStatus('refused');
     setBusy(null);
     setProblem(fault);
   }
@@ -95,12 +97,6 @@ export function useEditorActions({ company, day, form, focus, onDone }: EditorPa
       setChange(undefined);
       setProblem(undefined);
     },
-    press(intent) {
-      if (pressed.current) return;
-      pressed.current = intent;
-      setProblem(undefined);
-      void form.formik.current?.submitForm();
-    },
-    carryOut,
+    press: (intent) => void carryOut(intent),
   };
 }

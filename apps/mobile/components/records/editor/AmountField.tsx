@@ -2,9 +2,10 @@ import { currencySign, formatMoney } from '@insights/domain/money-format';
 import { parseAmount, type DecimalMark } from '@insights/domain/money-parse';
 import { isFarAbove, type Norm } from '@insights/domain/usual';
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 import { TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Field } from '@/components/ui/Field';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { fittingSize } from '@/lib/fitting-size';
 

@@ -1,9 +1,10 @@
 import type { Day } from '@insights/domain/calendar';
 import { Formik, setIn } from 'formik';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/primitives';
 import { FormBody } from '@/components/ui/Sheet';
 import { useActiveCompany, useCan } from '@/hooks/useActiveCompany';
 import { useDayForm } from '@/hooks/records/useDayForm';
@@ -80,7 +81,7 @@ export function DayEditor({ day, today, reenter, connectionNotice }: DayEditorPr
       innerRef={form.formik}
       initialValues={form.initialValues}
       validateOnChange={false}
-      onSubmit={actions.carryOut}
+      onSubmit={() => actions.press('save')}
     >
       <FormBody footer={footer}>
         {actions.busy === null && <ChangedMeanwhile company={company} day={day} form={form} onTake={takeChanges} />}

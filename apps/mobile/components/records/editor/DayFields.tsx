@@ -4,8 +4,8 @@ import type { Company } from '@insights/domain/schemas/companies';
 import { normOf } from '@insights/domain/usual';
 import { useFormikContext } from 'formik';
 import { memo, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { figuresIn, firstUnreadable, noteProblem, salesFieldName } from '@/lib/records/day-form';
@@ -57,7 +57,7 @@ interface FieldsProps {
 
 /** Hears every keystroke, and hands each field its own text, so that only the one that changed is drawn again. */
 export function AmountFields({ group, company, past, wiring }: FieldsProps & { group: 'sales' | 'costs' }): ReactNode {
-  const { values, submitCount } = useFormikContext<DayForm>();
+  const { values, status } = useFormikContext<DayForm>();
   const isDrawn = useAfterFirstFrame();
   const norms = useMemo(() => {
     const typedLines = linesOf(company, []).filter(({ isTotal }) => !isTotal);
@@ -72,7 +72,7 @@ export function AmountFields({ group, company, past, wiring }: FieldsProps & { g
     })),
     ...AMOUNT_FIELDS.map((name) => ({ name, line: amountLine(name), text: values[name] })),
   ];
-  const unreadable = submitCount > 0 ? firstUnreadable(values, wiring.mark) : undefined;
+  const unreadable = status === 'refused' ? firstUnreadable(values, wiring.mark) : undefined;
   const firstCost = fields.findIndex(({ name }) => name === 'directCost');
   const returnsExceedSales = group === 'sales' && totalsOf(figuresIn(values, wiring.mark)).netRevenue < 0;
   const [from, to] = group === 'sales' ? [0, firstCost] : [firstCost, fields.length];

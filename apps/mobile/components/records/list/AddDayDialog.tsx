@@ -1,9 +1,9 @@
 import type { Day, Month } from '@insights/domain/calendar';
 import { dayLabel } from '@insights/domain/date-labels';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { View } from '@/components/ui/primitives';
 import { useMonthDays } from '@/hooks/records/useDays';
 import { statusesOf } from '@/lib/records/month-view';
 import { MonthCalendar } from '../MonthCalendar';

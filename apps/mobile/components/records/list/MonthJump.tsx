@@ -2,8 +2,8 @@ import { EARLIEST_DAY, monthOf } from '@insights/domain/calendar';
 import { monthLabel } from '@insights/domain/date-labels';
 import { financialYearMonths } from '@insights/domain/financial-year';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/primitives';
 import { Stepper } from '@/components/ui/Stepper';
 import type { MonthChoice } from '../MonthStepper';
 

@@ -1,8 +1,19 @@
 import type { Day, Month } from '@insights/domain/calendar';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import type { ScrollView } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/primitives';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -22,7 +33,6 @@ import { StatusFilter, type Filter } from './StatusFilter';
 
 /** About a screenful. */
 const FIRST_ROWS = 6;
-const NO_DAYS: DayState[] = [];
 
 interface RowsProps {
   days: DayState[];
@@ -46,13 +56,15 @@ function Rows({ days, today, onOpen }: RowsProps): ReactNode {
   ));
 }
 
-/** Draws the first screenful at once, and the rest when there is time. */
+/** Draws the first screenful at once, and the rest when the tab has been on show and there is time. */
 function DayRows({ days, today, onOpen }: RowsProps): ReactNode {
-  const later = useDeferredValue(days, NO_DAYS);
+  const later = useDeferredValue(days);
+  const [wasShown, setWasShown] = useState(false);
+  useFocusEffect(useCallback(() => startTransition(() => setWasShown(true)), []));
   return (
     <>
       <Rows days={days.slice(0, FIRST_ROWS)} today={today} onOpen={onOpen} />
-      <Rows days={later.slice(FIRST_ROWS)} today={today} onOpen={onOpen} />
+      {wasShown && <Rows days={later.slice(FIRST_ROWS)} today={today} onOpen={onOpen} />}
     </>
   );
 }

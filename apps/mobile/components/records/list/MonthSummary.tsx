@@ -3,10 +3,10 @@ import type { DailyRecord } from '@insights/domain/schemas/records';
 import { counted } from '@insights/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { closedTotals } from '@/lib/records/month-view';
 

@@ -1,10 +1,10 @@
 import { dayLabel } from '@insights/domain/date-labels';
 import { counted } from '@insights/domain/wording';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import type { CloseResult } from '@/hooks/records/useDayDecisions';
 import { Changes, type Ledger } from '../Comparison';

@@ -1,9 +1,9 @@
 import { dayLabel, momentLabel } from '@insights/domain/date-labels';
 import type { Figures } from '@insights/domain/figures';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { useDrafts } from '@/hooks/records/useUnsent';
 import type { QueuedAction } from '@/lib/draft-queue/formats';

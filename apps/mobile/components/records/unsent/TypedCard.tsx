@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { TABULAR_FIGURES } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useDrafts } from '@/hooks/records/useUnsent';
