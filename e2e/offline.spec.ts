@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, inspectScreen, test } from './support/fixtures';
-import { button, choosePin, field, kpi, restart, signInWithCode, tab, text } from './support/phone';
+import { button, choosePin, field, kpi, restart, sharedBy, signInWithCode, tab, text } from './support/phone';
 import { addDay, DAILY, dayRow, enterDay, fillDay, historyOf, shown } from './support/records';
 
 const NO_PERMISSION = "You don't have permission for this company";
@@ -65,6 +65,12 @@ test('of three queued days, a closed one is not applied and the others land once
   await expect(shown(page, 'unsent 2026-05-03')).toContainText(/already closed.*Retail₹300₹1,000/);
   await expect(shown(page, 'unsent 2026-05-06')).toContainText('Saved and submitted on this phone');
   await inspectScreen(page, 'unsent');
+  expect((await sharedBy(page, 'Share these figures')).split('\n')).toEqual([
+    'Sample Traders, Sun, 3 May 2026: these figures were not applied.',
+    'Retail: ₹300 (on record: ₹1,000)',
+    'Gross sales: ₹300 (on record: ₹1,000)',
+    'Profit before tax: ₹300 (on record: ₹1,000)',
+  ]);
   await button(page, 'Discard').click();
   await button(page, 'Discard my copy').click();
   server.switches.offline = false;

@@ -113,7 +113,7 @@ test('the list filters a month, shows it as a calendar and reaches earlier ones'
   await expect(dayRow(page, 'Sun, 10 May, Not entered yet')).toBeVisible();
   await inspectScreen(page, 'daily');
 
-  await page.getByRole('radio', { name: 'Missing 3' }).click();
+  await page.getByRole('radio', { name: 'Not entered 3' }).click();
   await expect(dayRow(page, '\\w+, \\d+ May')).toHaveCount(3);
   await page.getByRole('radio', { name: 'All' }).click();
   await button(page, 'Show as a calendar').click();

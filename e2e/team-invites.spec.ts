@@ -1,5 +1,5 @@
 import { expect, inspectScreen, test } from './support/fixtures';
-import { button, field, restart, text } from './support/phone';
+import { button, field, restart, sharedBy, text } from './support/phone';
 import {
   companyTick,
   dialog,
@@ -45,11 +45,7 @@ test('an invite explains the roles, is confirmed, goes out, and can be passed on
   const letters = server.messages.filter(({ to }) => to === CLERK);
   expect(letters).toHaveLength(1);
 
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await page.evaluate(() => Object.defineProperty(navigator, 'share', { value: undefined }));
-  await button(page, 'Share invitation').click();
-  await expect(text(page, 'Copied')).toBeVisible();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(letters[0].text);
+  expect(await sharedBy(page, 'Share invitation')).toBe(letters[0].text);
 
   await button(page, 'Done').click();
   await expect(inviteCard(page, CLERK)).toContainText('7 days left');

@@ -28,6 +28,15 @@ export async function typePin(page: Page, pin = PIN) {
   for (const digit of pin) await button(page, digit).click();
 }
 
+/** Presses a share button in a browser that has no share sheet, and gives what was copied. */
+export async function sharedBy(page: Page, label: string): Promise<string> {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(() => Object.defineProperty(navigator, 'share', { value: undefined }));
+  await button(page, label).click();
+  await text(page, 'Copied').waitFor();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
 /** A cold start: the page loads anew, and the PIN unlocks it. */
 export async function restart(page: Page) {
   await page.reload();

@@ -7,17 +7,22 @@ const SHOW_AFTER_MS = 100;
 
 let nextToast: ReturnType<typeof setTimeout> | undefined;
 
+function clear(): void {
+  Toast.hideAll();
+  clearTimeout(nextToast);
+}
+
 function show(message: string, type: 'success' | 'danger'): void {
   // The screen answers the tap first.
   setTimeout(() => {
-    Toast.hideAll();
-    clearTimeout(nextToast);
+    clear();
     nextToast = setTimeout(() => Toast.show(message, { type }), SHOW_AFTER_MS);
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export const toast = {
+  clear,
   done: (message: string): void => show(message, 'success'),
   problem: (message: string): void => show(message, 'danger'),
   /** Fits a mutation's `onError`. */

@@ -18,6 +18,8 @@ import { useColours } from '@/hooks/useColours';
 import type { Palette } from '@/constants/tokens';
 import { drawingOf } from './drawing';
 
+/** The page's gutters and the card's borders. */
+const AROUND_THE_TABLE = 2 * (16 + 1);
 const DATE_WIDTH = 116;
 const DIGIT_WIDTH = 8.5;
 const CELL_PADDING = 24;
@@ -79,7 +81,7 @@ export function TrendTable({ period, only, currency }: TrendTableProps): ReactNo
     [period, only, colours, currency, fontScale],
   );
   const pinned = { scrolled, width: DATE_WIDTH * fontScale };
-  const overflows = columns.reduce((total, { width }) => total + width, pinned.width) > screenWidth;
+  const overflows = columns.reduce((total, { width }) => total + width, pinned.width) > screenWidth - AROUND_THE_TABLE;
 
   const renderDay = ({ item: day }: { item: number }): ReactElement => {
     const date = period.dates[day] as Day;

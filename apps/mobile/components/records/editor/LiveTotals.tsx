@@ -1,11 +1,12 @@
 import { TOTAL_LABELS, totalsOf, type Totals } from '@insights/domain/figures';
 import type { DecimalMark } from '@insights/domain/money-parse';
 import { useFormikContext } from 'formik';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Amount } from '@/components/ui/Amount';
 import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { figuresIn, firstUnreadable } from '@/lib/records/day-form';
+import { toast } from '@/lib/toast';
 import type { DayForm } from '@/lib/draft-queue/formats';
 
 /** In pairs, so that a narrow phone wraps them two and two. */
@@ -57,6 +58,8 @@ function Strip({ currency }: { currency: string }): ReactNode {
 export function LiveTotals({ currency, mark }: { currency: string; mark: DecimalMark }): ReactNode {
   const { values } = useFormikContext<DayForm>();
   const totals = firstUnreadable(values, mark) === undefined ? totalsOf(figuresIn(values, mark)) : undefined;
+  // One left from the last screen would lie over the totals.
+  useEffect(() => toast.clear(), []);
   return (
     <TotalsContext value={totals}>
       <Strip currency={currency} />

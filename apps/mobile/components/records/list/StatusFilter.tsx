@@ -9,6 +9,9 @@ export type Filter = DayStatus | 'all';
 /** What needs attention comes first, since the row scrolls. */
 const ORDER: DayStatus[] = ['notApplied', 'pending', 'ready', 'draft', 'missing', 'closed'];
 
+/** Today is among the days without a record, and is not missing yet. */
+const labelOf = (status: DayStatus): string => (status === 'missing' ? 'Not entered' : STATUSES[status].label);
+
 interface StatusFilterProps {
   statuses: ReadonlyMap<Day, DayStatus>;
   value: Filter;
@@ -18,7 +21,7 @@ interface StatusFilterProps {
 export function StatusFilter({ statuses, value, onChange }: StatusFilterProps): ReactNode {
   const choices = ORDER.flatMap((status) => {
     const count = [...statuses.values()].filter((other) => other === status).length;
-    return count > 0 || status === value ? [{ value: status, label: `${STATUSES[status].label} ${count}` }] : [];
+    return count > 0 || status === value ? [{ value: status, label: `${labelOf(status)} ${count}` }] : [];
   });
   return (
     <ChipRow<Filter>

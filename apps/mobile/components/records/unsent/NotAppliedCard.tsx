@@ -6,8 +6,10 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { View } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/Text';
 import { useDrafts } from '@/hooks/records/useUnsent';
+import { shareText } from '@/lib/device/share-text';
 import type { QueuedAction } from '@/lib/draft-queue/formats';
 import { SAVE_REFUSED } from '@/lib/draft-queue/uploader';
+import { figuresMessage } from '@/lib/records/figures-message';
 import { toast } from '@/lib/toast';
 import { Comparison, type Column } from '../Comparison';
 import { KIND_WORDS, UnsentCard, useCompanyOf } from './UnsentCard';
@@ -38,6 +40,15 @@ function Refused({ action, record }: { action: QueuedAction; record: Figures | u
         company={ledger}
         columns={standing ? [yours, { heading: 'On record', figures: standing }] : [yours]}
       />
+      {kind === 'save' && (
+        <Button
+          look="plain"
+          size="small"
+          icon="share"
+          label="Share these figures"
+          onPress={() => void shareText(figuresMessage(action, standing ?? null, ledger)).catch(toast.failure)}
+        />
+      )}
     </View>
   );
 }

@@ -20,13 +20,15 @@ export function TypedCard({ id, values }: { id: string; values: DayForm }): Reac
   const { typed } = useDrafts();
   const [asking, setAsking] = useState(false);
   const { companyId, date } = partsOfDayKey(id);
-  const company = useCompanies().data?.items.find((candidate) => candidate.id === companyId);
+  const companies = useCompanies().data?.items;
+  const company = companies?.find((candidate) => candidate.id === companyId);
+  const unnamed = companies ? 'A company that you no longer have' : 'Its company has not loaded yet';
   const open = (): void => {
     setActiveCompany(companyId);
     navigation.navigate('Record', { date });
   };
   return (
-    <DayFrame date={date} companyName={company?.name ?? 'A company that you no longer have'} badge={NOT_SAVED}>
+    <DayFrame date={date} companyName={company?.name ?? unnamed} badge={NOT_SAVED}>
       <View>
         {filledFields(values).map(({ label, text }, place) => (
           <ValueRow key={place} divided label={label}>
