@@ -70,6 +70,7 @@ export async function buildApp(services: Services, options: HttpOptions): Promis
     trustProxy: options.trustedProxies?.length ? options.trustedProxies : false,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
+    // Given here, Zod's compilers spare Fastify from loading its own. The option's type allows only those.
     schemaController: {
       compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler } as never,
     },
