@@ -20,8 +20,8 @@ function AmountAxis({ frame }: { frame: Frame }): ReactNode {
   return (
     <G {...LABEL_FONT} fill={muted} textAnchor="end">
       <Path d={ticks.map((amount) => rule(frame, y(amount))).join('')} stroke={line} fill="none" />
-      {ticks.map((amount) => (
-        <Text key={amount} x={plot.left - AXIS_GAP} y={y(amount) + AXIS_TEXT_SIZE / 3}>
+      {ticks.map((amount, place) => (
+        <Text key={place} x={plot.left - AXIS_GAP} y={y(amount) + AXIS_TEXT_SIZE / 3}>
           {abbreviateMoney(amount, currency)}
         </Text>
       ))}

@@ -13,6 +13,7 @@ import { barsPath, stubsPath } from '@/components/charts/bar-path';
 import { highestOf } from '@/components/charts/frame';
 import { Headline } from '@/components/charts/Headline';
 import { useChartWidth } from '@/components/charts/useChartWidth';
+import { usePreloadedCharts } from '@/components/charts/usePreloadedCharts';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { View } from '@/components/ui/primitives';
@@ -27,7 +28,7 @@ import { ChangeText } from './ChangeText';
 
 const BARS_HEIGHT = 56;
 
-/** Drawn with react-native-svg alone, so that the dashboard never loads the chart and gesture libraries. */
+/** Drawn with react-native-svg alone, so that the dashboard never waits for the chart and gesture libraries. */
 function SmallBars({ amounts }: { amounts: DailyAmounts }): ReactNode {
   const { brand, line } = useColours();
   const width = useChartWidth();
@@ -119,6 +120,7 @@ function Glance({ hidden, span, comparison }: GlanceProps): ReactNode {
 /** The dashboard's glance at the range that the user last chose. It also fills the cache that Trends opens from. */
 export function TrendCard({ hidden }: { hidden: boolean }): ReactNode {
   const [choice] = useTrendChoice(useActiveCompany().id);
+  usePreloadedCharts();
   const lagging = useDeferredValue(choice);
   // While Trends covers this card, the chart there is redrawn first.
   const { span, comparison } = useIsFocused() ? choice : lagging;

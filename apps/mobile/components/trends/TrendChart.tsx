@@ -2,8 +2,9 @@ import { stack } from '@insights/domain/trend-lines';
 import type { CategorySales, TrendPeriod } from '@insights/domain/trend-period';
 import { spokenDay, spokenSummary } from '@insights/domain/trend-wording';
 import { useCallback, useMemo, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ColumnCursor } from '@/components/charts/ColumnCursor';
-import { frameOf, highestOf } from '@/components/charts/frame';
+import { columnAt, frameOf, highestOf } from '@/components/charts/frame';
 import { TouchLayer } from '@/components/charts/TouchLayer';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { Card } from '@/components/ui/Card';
@@ -71,6 +72,7 @@ export function TrendChart({
       }),
     [choose, hiddenLines],
   );
+  const onTouch = useLatestCallback((x: number) => moveTo(columnAt(frame, x)));
 
   const legend = { drawing, bars, hiddenLines, onToggle };
   const picked = day === null ? null : { day, words: spokenDay(period, drawing.categories, day, currency) };
@@ -98,7 +100,7 @@ export function TrendChart({
             points={period.total.values[day] === null ? [] : pointsOn(marks, day)}
           />
         )}
-        {isDrawn && <TouchLayer frame={frame} onColumn={moveTo} />}
+        {isDrawn && <TouchLayer onTouch={onTouch} />}
       </DaySlider>
       <GuideLegend {...legend} />
     </Card>

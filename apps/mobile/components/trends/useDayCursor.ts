@@ -1,6 +1,7 @@
 import type { Day } from '@insights/domain/calendar';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { buzz } from '@/lib/device/haptics';
 
 interface DayCursor {
@@ -14,25 +15,23 @@ interface DayCursor {
 /** The cursor holds a date, so it stays put through a change of range or category. Its actions keep their identity. */
 export function useDayCursor(dates: readonly Day[]): DayCursor {
   const navigation = useNavigation();
-  const [date, setDate] = useState<Day>();
-  const latest = useRef<Day>(undefined);
+  // React draws a store's change at once, and would leave its own state's until the frame after a finger's move.
+  const [cursor] = useState(() => createStore<Day | undefined>(() => undefined));
+  const date = useStore(cursor);
 
   const moveTo = useCallback(
     (day: number) => {
-      if (latest.current === dates[day]) return;
-      latest.current = dates[day];
-      setDate(dates[day]);
+      if (cursor.getState() === dates[day]) return;
+      cursor.setState(dates[day]);
       buzz('tick');
     },
-    [dates],
+    [cursor, dates],
   );
-  const clear = useCallback(() => {
-    latest.current = undefined;
-    setDate(undefined);
-  }, []);
+  const clear = useCallback(() => cursor.setState(undefined), [cursor]);
   const openRecord = useCallback(() => {
-    if (latest.current) navigation.navigate('Record', { date: latest.current });
-  }, [navigation]);
+    const picked = cursor.getState();
+    if (picked) navigation.navigate('Record', { date: picked });
+  }, [cursor, navigation]);
 
   const day = date ? dates.indexOf(date) : -1;
   return { day: day < 0 ? null : day, moveTo, clear, openRecord };

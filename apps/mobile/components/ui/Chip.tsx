@@ -25,7 +25,7 @@ export function Chip({ label, chosen, onPress, role = 'radio', leading, ref }: C
       role={role}
       aria-checked={chosen}
       onPress={onPress}
-      className="relative min-h-11 max-w-72 justify-center"
+      className="relative min-h-11 max-w-72 justify-center web:isolate"
     >
       {ref && <NativeView ref={ref} collapsable={false} style={StyleSheet.absoluteFill} />}
       <View
