@@ -3,11 +3,16 @@ import { toDecimal, type Money } from './money';
 const MINUS = '−';
 const formats = new Map<string, Intl.NumberFormat>();
 
+/** Rupees are grouped in lakhs and crores, and every other currency in thousands. */
+export function localeOf(currency: string): string {
+  return currency === 'INR' ? 'en-IN' : 'en-US';
+}
+
 function numberFormat(currency: string, decimals: 0 | 2): Intl.NumberFormat {
   const key = currency + decimals;
   let format = formats.get(key);
   if (!format) {
-    format = new Intl.NumberFormat(currency === 'INR' ? 'en-IN' : 'en-US', {
+    format = new Intl.NumberFormat(localeOf(currency), {
       style: 'currency',
       currency,
       minimumFractionDigits: decimals,

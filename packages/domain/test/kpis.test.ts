@@ -42,6 +42,7 @@ it.each([
   [-100, 50, 'Up ₹150'],
   [100, 0, 'Down 100%'],
   [300, 400, 'Up 33.3%'],
+  [30, 500_000, 'Up 16,66,566.7%'],
   [100_000, 100_001, 'Up ₹1'],
   [0, 0, 'No change'],
 ])('from %i to %i reads "%s"', (previous, value, label) => {
@@ -53,7 +54,7 @@ it('never gives NaN, infinity or a minus sign, and mirrors when the years are sw
   fc.assert(
     fc.property(values, values, (previous, value) => {
       const change = changeBetween(previous, value);
-      expect(changeLabel(change, 'INR')).toMatch(/^(No change|(Up|Down) (\d+(\.\d)?%|₹[\d,.]+))$/);
+      expect(changeLabel(change, 'INR')).toMatch(/^(No change|(Up|Down) (\d{1,3}(,\d{2,3})*(\.\d)?%|₹[\d,.]+))$/);
       expect(previous + (change.direction === 'down' ? -change.amount : change.amount)).toBe(value);
       expect(changeBetween(value, previous).amount).toBe(change.amount);
     }),

@@ -4,6 +4,7 @@ import type { ViewStyle } from 'react-native';
 import { View } from '@/components/ui/primitives';
 import { useColours } from '@/hooks/useColours';
 import type { Frame } from './frame';
+import { markerPaint, type Stroke } from './strokes';
 
 const DOT_SIZE = 12;
 const RULE: ViewStyle = { position: 'absolute', top: 0, left: -0.5, width: 1 };
@@ -17,10 +18,15 @@ const DOT: ViewStyle = {
   borderWidth: 2,
 };
 
+export interface CursorPoint {
+  amount: Money;
+  stroke: Stroke;
+}
+
 interface ColumnCursorProps {
   frame: Frame;
   column: number;
-  points: readonly { amount: Money; colour: string }[];
+  points: readonly CursorPoint[];
 }
 
 /** Plain views over the drawing, so that moving it redraws no line. */
@@ -29,12 +35,11 @@ export function ColumnCursor({ frame, column, points }: ColumnCursorProps): Reac
   const place = `translateX(${frame.x(column)}px)`;
   return (
     <View testID="cursor" style={{ height: frame.plot.bottom, backgroundColor: ink, transform: place, ...RULE }}>
-      {points.map(({ amount, colour }, index) => (
-        <View
-          key={index}
-          style={{ backgroundColor: colour, borderColor: card, transform: `translateY(${frame.y(amount)}px)`, ...DOT }}
-        />
-      ))}
+      {points.map(({ amount, stroke }, index) => {
+        const { fill: backgroundColor, stroke: borderColor } = markerPaint(stroke, card);
+        const transform = `translateY(${frame.y(amount)}px)`;
+        return <View key={index} style={{ backgroundColor, borderColor, transform, ...DOT }} />;
+      })}
     </View>
   );
 }

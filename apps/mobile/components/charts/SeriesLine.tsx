@@ -5,7 +5,7 @@ import { G, Path } from 'react-native-svg';
 import { Curve } from 'victory-native';
 import { useColours } from '@/hooks/useColours';
 import type { Frame } from './frame';
-import { markerPath, MARKERS, type Stroke } from './strokes';
+import { markerPaint, markerPath, MARKERS, type Stroke } from './strokes';
 
 const MARKER_SPACING = 64;
 /** From this width on, a column has room for a marker of its own. */
@@ -45,13 +45,7 @@ export function SeriesLine({ frame, label, values, stroke }: SeriesLineProps): R
           strokeLinejoin: 'round',
         }}
       />
-      {markers.length > 0 && (
-        <Path
-          d={markers.join('')}
-          fill={stroke.dashes ? card : stroke.colour}
-          stroke={stroke.dashes ? stroke.colour : card}
-        />
-      )}
+      {markers.length > 0 && <Path d={markers.join('')} {...markerPaint(stroke, card)} />}
     </G>
   );
 }

@@ -38,3 +38,8 @@ export interface Stroke {
   /** Repeated along the line, so that colour is not all that tells it from the others. */
   marker?: Marker;
 }
+
+/** A dashed line's points are hollow, which tells them from those of a solid line of the same colour. */
+export function markerPaint({ colour, dashes }: Stroke, ground: string): { fill: string; stroke: string } {
+  return dashes ? { fill: ground, stroke: colour } : { fill: colour, stroke: ground };
+}

@@ -3,7 +3,7 @@ import type { CategorySales, TrendPeriod } from '@insights/domain/trend-period';
 import { spokenDay, spokenSummary } from '@insights/domain/trend-wording';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { ColumnCursor } from '@/components/charts/ColumnCursor';
+import { ColumnCursor, type CursorPoint } from '@/components/charts/ColumnCursor';
 import { columnAt, frameOf, highestOf } from '@/components/charts/frame';
 import { TouchLayer } from '@/components/charts/TouchLayer';
 import { useChartWidth } from '@/components/charts/useChartWidth';
@@ -26,10 +26,10 @@ function highestMark({ bars, lines }: Marks): number {
   return highestOf([stackTops, ...lines.map(({ values }) => values)]);
 }
 
-function pointsOn({ lines }: Marks, day: number): { amount: number; colour: string }[] {
-  return lines.flatMap(({ values, stroke: { colour } }) => {
+function pointsOn({ lines }: Marks, day: number): CursorPoint[] {
+  return lines.flatMap(({ values, stroke }) => {
     const amount = values[day] ?? null;
-    return amount === null ? [] : { amount, colour };
+    return amount === null ? [] : { amount, stroke };
   });
 }
 
