@@ -21,6 +21,10 @@ test('exact figures are set against the same days of last year', async ({ server
   await expect(text(page, '2 days of May not closed')).toBeVisible();
   await inspectScreen(page, 'dashboard');
 
+  const loss = kpi(page, 'Profit before tax').getByText('−₹49,999.50');
+  await loss.evaluate((line) => (line.style.fontFamily = 'DejaVu Sans, sans-serif'));
+  await expect(loss, 'one line, also in a wide typeface').toHaveJSProperty('clientHeight', 32);
+
   await button(page, 'Hide figures').click();
   await expect(text(page, '₹')).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 const FIGURE_SIZE = 24;
-/** A bold tabular digit's width, as a share of the font size. */
-const DIGIT_WIDTH = 0.6;
+/** The room for a bold digit, as a share of the font size. The system typeface can be as wide as DejaVu Sans. */
+const DIGIT_WIDTH = 0.72;
 
 /** A long figure gets smaller type, never fewer digits. */
 export function fittingSize(figure: string, room: number, fontScale: number): number {
